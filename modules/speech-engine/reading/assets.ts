@@ -1,0 +1,1 @@
+export type ReadingAssetName = "lexicon-us" | "lexicon-gb" | "spelling-model" | "heteronyms";
