@@ -30,7 +30,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     ignores: ["test/**"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
