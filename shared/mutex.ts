@@ -1,0 +1,11 @@
+export type Mutex = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+/** Runs each piece of work after the one before it has ended, well or not. */
+export function createMutex(): Mutex {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const result = last.then(work);
+    last = Promise.allSettled([result]);
+    return result;
+  };
+}
