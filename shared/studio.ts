@@ -1,9 +1,17 @@
 import type { History } from "./history/history";
+import { openHistory } from "./history/open-history";
+import { MODEL_FOLDER } from "./model/manifest";
 import type { Model } from "./model/model";
+import { openModel } from "./model/open-model";
 import type { Platform } from "./platform";
-import type { SettingsService } from "./settings/settings";
+import { openSettings, type SettingsService } from "./settings/settings";
 import type { JobQueue } from "./speech/job";
+import { createJobQueue } from "./speech/job-queue";
 import type { SpeechService } from "./speech/speech";
+import { createSpeechService } from "./speech/speech-service";
+import { folderBytes } from "./storage/folders";
+import { databaseBytes, prepareDatabase } from "./storage/schema";
+import { openVoices } from "./voices/open-voices";
 import type { Voices } from "./voices/voices";
 
 /** In bytes. */
@@ -32,4 +40,36 @@ export interface Studio {
   close(): Promise<void>;
 }
 
-export declare function openStudio(platform: Platform): Promise<Studio>;
+/** Migrates the database, sweeps the files that a kill left, and goes on with a download. */
+export async function openStudio(given: Platform): Promise<Studio> {
+  const platform = { ...given, database: await prepareDatabase(given.database) };
+  const settings = await openSettings(platform.keyValues, platform.randomSeed());
+  const history = await openHistory(platform);
+  const queue = createJobQueue(platform);
+  const voices = await openVoices(platform, settings, queue);
+  const model = await openModel(platform, queue.stopAll);
+
+  return {
+    model,
+    speech: createSpeechService(platform, { queue, model, voices, history }),
+    queue,
+    history,
+    voices,
+    settings,
+    randomSeed: () => platform.randomSeed(),
+
+    async storageUsed() {
+      const used = {
+        model: await folderBytes(platform.files, MODEL_FOLDER),
+        history: await history.fileBytes(),
+        library: (await databaseBytes(platform.database)) + (await voices.fileBytes()),
+      };
+      return { ...used, total: used.model + used.history + used.library };
+    },
+
+    async close() {
+      await queue.close();
+      await model.close();
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import { createStore } from "zustand/vanilla";
+
+import { bestEffort } from "../best-effort";
+import { UserError } from "../errors";
+import { safeFileName } from "../media/file-name";
+import { createMutex } from "../mutex";
+import type { Platform } from "../platform";
+import { discardFile, folderBytes, sweepFolder } from "../storage/folders";
+import { saving } from "../storage/full-disk";
+import { eraseDeletedRows } from "../storage/schema";
+import { ENTRY_FILES, entryPath } from "./entry-files";
+import type { Generation } from "./generation";
+import {
+  deleteGenerations,
+  insertGeneration,
+  readGeneration,
+  readSummaries,
+  summarize,
+} from "./generation-records";
+import type { History } from "./history";
+
+const MAX_ENTRIES = 500;
+
+export type NewGeneration = Omit<Generation, "audioPath" | "audioBytes" | "createdAt">;
+
+export interface HistoryService extends History {
+  /** Stores the entry with its M4A, whole or not at all. */
+  add(generation: NewGeneration, audio: Uint8Array): Promise<Generation>;
+  fileBytes(): Promise<number>;
+}
+
+export async function openHistory({
+  database,
+  files,
+  shareSheet,
+}: Pick<Platform, "database" | "files" | "shareSheet">): Promise<HistoryService> {
+  const saved = await readSummaries(database);
+  const store = createStore(() => ({ entries: saved }));
+  const inTurn = createMutex();
+  const kinds = Object.values(ENTRY_FILES);
+  const allIds = (): string[] => store.getState().entries.map(({ id }) => id);
+
+  async function removeEntries(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await saving(files, () => deleteGenerations(database, ids));
+    const gone = new Set(ids);
+    store.setState(({ entries }) => ({ entries: entries.filter(({ id }) => !gone.has(id)) }));
+    for (const id of ids) for (const kind of kinds) await discardFile(files, entryPath(kind, id));
+  }
+
+  async function erase(ids: string[]): Promise<void> {
+    await removeEntries(ids);
+    await eraseDeletedRows(database);
+  }
+
+  const prune = (): Promise<void> =>
+    bestEffort("prune the history", removeEntries(allIds().slice(MAX_ENTRIES)));
+
+  async function add(fields: NewGeneration, audio: Uint8Array): Promise<Generation> {
+    const generation: Generation = {
+      ...fields,
+      audioPath: entryPath(ENTRY_FILES.audio, fields.id),
+      audioBytes: audio.length,
+      createdAt: new Date().toISOString(),
+    };
+    try {
+      await saving(files, async () => {
+        await files.write(generation.audioPath, audio);
+        await insertGeneration(database, generation);
+      });
+    } catch (error) {
+      await discardFile(files, generation.audioPath);
+      throw error;
+    }
+    store.setState(({ entries }) => ({ entries: [summarize(generation), ...entries] }));
+    await prune();
+    return generation;
+  }
+
+  async function requireAudio(id: string): Promise<Generation> {
+    const generation = await readGeneration(database, id);
+    if (!generation) throw new UserError("This entry has been deleted.");
+    if ((await files.size(generation.audioPath)) !== generation.audioBytes) {
+      throw new UserError("This entry's audio is missing or damaged. Generate it again.");
+    }
+    return generation;
+  }
+
+  await prune();
+  for (const kind of kinds) {
+    const owned = allIds().map((id) => entryPath(kind, id));
+    await sweepFolder(files, kind.folder, owned);
+  }
+
+  return {
+    store,
+    add: (fields, audio) => inTurn(() => add(fields, audio)),
+    get: (id) => readGeneration(database, id),
+    audioUri: async (id) => files.uri((await requireAudio(id)).audioPath),
+
+    async shareAudio(id) {
+      const { audioPath, voiceNameSnapshot, text } = await requireAudio(id);
+      await shareSheet.share({
+        path: audioPath,
+        fileName: safeFileName(`${voiceNameSnapshot} - ${text}`, ENTRY_FILES.audio.extension),
+        mimeType: "audio/mp4",
+      });
+    },
+
+    remove: (id) => inTurn(() => erase(allIds().filter((other) => other === id))),
+    clear: () => inTurn(() => erase(allIds())),
+
+    async fileBytes() {
+      const sizes = await Promise.all(kinds.map(({ folder }) => folderBytes(files, folder)));
+      return sizes.reduce((sum, size) => sum + size);
+    },
+  };
+}

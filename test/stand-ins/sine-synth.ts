@@ -1,0 +1,112 @@
+import { SAMPLE_RATE } from "@shared/speech/synth";
+import type { ChunkTiming, Synth, TextChunk, VoiceSource } from "@shared/speech/synth";
+
+const MS_PER_CHARACTER = 60;
+const SHORTEST_CHUNK_MS = 500;
+
+export interface SineSynth extends Synth {
+  /** Chunks made so far, over all jobs: the proof that a cancelled job does no more work. */
+  readonly chunksMade: number;
+  /** Whether a real engine would be holding the model. */
+  readonly loaded: boolean;
+}
+
+/** FNV-1a. */
+function hash(values: Iterable<number>): number {
+  let state = 0x811c9dc5;
+  for (const value of values) state = Math.imul(state ^ value, 0x01000193);
+  return state >>> 0;
+}
+
+const codes = (text: string): number[] => Array.from(text, (letter) => letter.charCodeAt(0));
+
+/** A tone that swells and fades, so that its waveform has a shape. */
+function tone(chunk: TextChunk, voice: VoiceSource, seed: number): Float32Array {
+  const voiceBytes = voice.kind === "builtin" ? codes(voice.key) : voice.fingerprint;
+  const pick = hash([...codes(`${seed} ${chunk.text}`), ...voiceBytes]) / 2 ** 32;
+  const hertz = 180 + 260 * pick;
+  const swellHertz = 1.5 + 2 * pick;
+  const ms = Math.max(SHORTEST_CHUNK_MS, chunk.text.length * MS_PER_CHARACTER);
+
+  const samples = new Float32Array((ms * SAMPLE_RATE) / 1000);
+  for (let index = 0; index < samples.length; index++) {
+    const turns = (2 * Math.PI * index) / SAMPLE_RATE;
+    const fade = Math.min(1, index / 480, (samples.length - index) / 480);
+    samples[index] = fade * (0.35 - 0.25 * Math.cos(turns * swellHertz)) * Math.sin(turns * hertz);
+  }
+  return samples;
+}
+
+/** Equal chunks, voice and seed give equal samples. It runs in Node and in the browser. */
+export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
+  let chunksMade = 0;
+  let loaded = false;
+  let busy = false;
+  let cancelled = false;
+  let suspended = false;
+  let wake = (): void => {};
+  let runInFlight: Promise<unknown> = Promise.resolve();
+
+  async function release(): Promise<void> {
+    await runInFlight;
+    loaded = false;
+  }
+
+  async function makeChunk(make: () => Float32Array): Promise<Float32Array> {
+    while (suspended && !cancelled) await new Promise<void>((resolve) => (wake = resolve));
+    if (cancelled) throw new Error("Cancelled");
+    loaded = true;
+    await (runInFlight = new Promise((resolve) => setTimeout(resolve, chunkDelayMs)));
+    if (cancelled) throw new Error("Cancelled");
+    chunksMade++;
+    return make();
+  }
+
+  return {
+    get chunksMade() {
+      return chunksMade;
+    },
+    get loaded() {
+      return loaded;
+    },
+
+    async synthesize(chunks, voice, seed, onProgress) {
+      if (busy) throw new Error("The engine does one job at a time.");
+      busy = true;
+      cancelled = false;
+      try {
+        const parts: Float32Array[] = [];
+        for (const chunk of chunks) {
+          parts.push(await makeChunk(() => tone(chunk, voice, seed)));
+          onProgress(parts.length, chunks.length);
+        }
+
+        const samples = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
+        const toMs = (count: number): number => (count * 1000) / SAMPLE_RATE;
+        let offset = 0;
+        const timings = parts.map((part): ChunkTiming => {
+          samples.set(part, offset);
+          offset += part.length;
+          return { startMs: toMs(offset - part.length), endMs: toMs(offset) };
+        });
+        return { samples, timings, synthMs: chunks.length * Math.max(chunkDelayMs, 10) };
+      } finally {
+        busy = false;
+      }
+    },
+
+    cancel() {
+      cancelled = true;
+      wake();
+    },
+    release,
+    suspend() {
+      suspended = true;
+      return release();
+    },
+    resume() {
+      suspended = false;
+      wake();
+    },
+  };
+}
