@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { sizes, space } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
+import { useWideWindow } from "@/hooks/use-wide-window";
+
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+interface ScreenProps {
+  title?: string;
+  /** Shows a back button before the title. */
+  onBack?: () => void;
+  /** Icon buttons after the title. */
+  actions?: ReactNode;
+  /** Stays in view below the content and above the keyboard: the place for the main button. */
+  footer?: ReactNode;
+  /** False where the content scrolls by itself, as a list does. */
+  scrolls?: boolean;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, gutters, scrolling and the keyboard. */
+export function Screen({
+  title,
+  onBack,
+  actions,
+  footer,
+  scrolls = true,
+  testID,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const wide = useWideWindow();
+  // The tab bar covers the inset on its own side.
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: insets.top + (wide ? space.lg : 0),
+    paddingRight: insets.right,
+    paddingLeft: inTabs && wide ? 0 : insets.left,
+    paddingBottom: inTabs && !wide ? 0 : insets.bottom,
+  };
+  const page = [styles.page, { paddingHorizontal: wide ? space.xxxl : space.lg }];
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+      testID={testID}
+    >
+      <View style={[styles.fill, safeArea]}>
+        {title !== undefined && (
+          <View style={[page, styles.header]}>
+            {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} testID="back" />}
+            <AppText
+              variant={onBack ? "headline" : "title"}
+              role="heading"
+              maxScale={1.5}
+              style={styles.fill}
+            >
+              {title}
+            </AppText>
+            {actions}
+          </View>
+        )}
+        {scrolls ? (
+          <ScrollView
+            style={styles.fill}
+            contentContainerStyle={[page, styles.content]}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[page, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={[page, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { width: "100%", maxWidth: sizes.page, alignSelf: "center" },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: sizes.target + 2 * space.md,
+    paddingVertical: space.sm,
+  },
+  content: { flexGrow: 1, gap: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+});

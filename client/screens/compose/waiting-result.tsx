@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/app-pressable";
+import { AppText } from "@/components/app-text";
+import { Icon } from "@/components/icon";
+import { radius, space } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { toOneLine } from "@/lib/format";
+
+const TITLE = "Your speech is ready";
+
+interface WaitingResultProps {
+  text: string;
+  onOpen: () => void;
+}
+
+/** Leads to a result that finished while the user was on another screen. */
+export function WaitingResult({ text, onOpen }: WaitingResultProps): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(TITLE);
+  return (
+    <AppPressable
+      label={TITLE}
+      accessibilityHint="Opens the result"
+      onPress={onOpen}
+      style={[styles.row, { backgroundColor: colors.goodTint }]}
+      testID="waiting-result"
+    >
+      <Icon name="check-circle" color="good" />
+      <View style={styles.words}>
+        <AppText variant="control">{TITLE}</AppText>
+        <AppText variant="caption" color="secondary" numberOfLines={1}>
+          {toOneLine(text)}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="good" />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.field,
+  },
+  words: { flex: 1 },
+});

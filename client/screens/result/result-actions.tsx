@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/button";
+import { JobProgress } from "@/components/job-progress";
+import { Notice } from "@/components/notice";
+import { space } from "@/constants/theme";
+import { useStudio } from "@/contexts/services-context";
+import { useAttempt } from "@/hooks/use-attempt";
+import type { Generation } from "@shared/history/generation";
+
+import { useRegenerate } from "./use-regenerate";
+
+interface ResultActionsProps {
+  generation: Generation;
+  voiceDeleted: boolean;
+  onRegenerated: (generationId: string) => void;
+}
+
+export function ResultActions(props: ResultActionsProps): ReactElement {
+  const { generation, voiceDeleted, onRegenerated } = props;
+  const studio = useStudio();
+  const { job, failure, start } = useRegenerate(generation, onRegenerated);
+  const sharing = useAttempt();
+  const starting = useAttempt();
+  const error = sharing.error ?? starting.error ?? failure;
+
+  function handleShare(): void {
+    // A second tap must not ask for a second sheet.
+    if (sharing.busy) return;
+    sharing.attempt("The audio could not be shared", () =>
+      studio.history.shareAudio(generation.id),
+    );
+  }
+
+  function handleRegenerate(seed: number): void {
+    sharing.clearError();
+    starting.attempt("The speech could not be started", () => start(seed));
+  }
+
+  const pill = { variant: "secondary", compact: true, style: styles.pill } as const;
+  return (
+    <View style={styles.actions}>
+      <View style={styles.row}>
+        <Button {...pill} title="Share M4A" icon="share" onPress={handleShare} testID="share" />
+      </View>
+      {job ? (
+        <JobProgress job={job} />
+      ) : (
+        <View style={styles.row}>
+          <Button
+            {...pill}
+            title="Regenerate"
+            label="Regenerate with the same seed"
+            icon="repeat"
+            disabled={voiceDeleted}
+            onPress={() => handleRegenerate(generation.seed)}
+            testID="regenerate"
+          />
+          <Button
+            {...pill}
+            title="New seed"
+            icon="dice"
+            disabled={voiceDeleted}
+            onPress={() => handleRegenerate(studio.randomSeed())}
+            testID="new-seed"
+          />
+        </View>
+      )}
+      {voiceDeleted && <Notice tone="accent" message="Voice deleted" testID="voice-deleted" />}
+      {error ? <Notice tone="error" message={error} testID="result-error" /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: space.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  pill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.md },
+});
