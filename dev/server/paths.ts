@@ -1,0 +1,3 @@
+import { join } from "node:path";
+
+export const DEV_FOLDER = join(__dirname, "..");

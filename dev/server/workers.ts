@@ -1,0 +1,21 @@
+import { join } from "node:path";
+
+import { build } from "esbuild";
+
+import { DEV_FOLDER } from "./paths";
+
+export const WORKER_NAMES = ["appender", "engine"];
+
+/** Metro cannot bundle onnxruntime-web. Each page load bundles anew, and so picks up edits. */
+export async function bundleWorker(name: string): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [join(DEV_FOLDER, "workers", `${name}.ts`)],
+    bundle: true,
+    format: "esm",
+    loader: { ".bin": "binary" },
+    // Takes the build of onnxruntime-web that is told where its WebAssembly is.
+    conditions: ["onnxruntime-web-use-extern-wasm"],
+    write: false,
+  });
+  return outputFiles[0].text;
+}

@@ -1,0 +1,39 @@
+import * as ort from "onnxruntime-web/wasm";
+
+import { createEngine, type Runtime, WEIGHTS_FILE } from "@modules/speech-engine";
+import { MODEL_PATH } from "@shared/model/manifest";
+
+import { readBlob } from "../browser/opfs";
+import { ROUTES } from "../routes";
+import { offer } from "./offer";
+
+const MAX_THREADS = 4;
+const threads = Math.min(MAX_THREADS, navigator.hardwareConcurrency);
+
+async function fetchRuntimeFile(extension: string): Promise<Blob> {
+  const response = await fetch(`${ROUTES.runtime}/ort-wasm-simd-threaded.${extension}`);
+  if (!response.ok) throw new Error(`${response.url} answered ${response.status}`);
+  return response.blob();
+}
+
+const runtime: Runtime = {
+  Tensor: ort.Tensor,
+  async openSession(_name, graph, options) {
+    const externalData = [{ path: WEIGHTS_FILE, data: await readBlob(MODEL_PATH) }];
+    return ort.InferenceSession.create(graph, { ...options, externalData });
+  },
+};
+
+// The runtime's files are fetched now and the assets are in the bundle, so that speech needs no
+// server later. The runtime itself starts on first use.
+const [script, wasm] = await Promise.all(["mjs", "wasm"].map(fetchRuntimeFile));
+ort.env.wasm.wasmPaths = { mjs: URL.createObjectURL(script), wasm: URL.createObjectURL(wasm) };
+ort.env.wasm.numThreads = threads;
+
+offer(
+  createEngine({
+    readAsset: async (name) => (await import(`../../assets/engine/${name}.bin`)).default,
+    loadRuntime: async () => runtime,
+    threads,
+  }),
+);
