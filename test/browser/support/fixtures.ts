@@ -19,6 +19,7 @@ interface Fixtures {
   realApp: App;
 }
 
+/* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from its pattern. */
 export const test = base.extend<Fixtures, { cachedModel: string }>({
   chunkDelayMs: [0, { option: true }],
 

@@ -1,0 +1,13 @@
+import { AppState, Platform } from "react-native";
+
+import { addLowMemoryListener } from "@modules/native-media";
+import type { Unsubscribe } from "@shared/device/lifecycle";
+
+/** React Native passes the warning on for iOS only. */
+export function onMemoryWarning(listener: () => void): Unsubscribe {
+  const subscription =
+    Platform.OS === "ios"
+      ? AppState.addEventListener("memoryWarning", listener)
+      : addLowMemoryListener(listener);
+  return () => subscription.remove();
+}
