@@ -8,10 +8,10 @@ import { createScratchFolder } from "./scratch";
 export const documentFile = (path: string): File => new File(Paths.document, path);
 const documentFolder = (path: string): Directory => new Directory(Paths.document, path);
 
-function withHandle<T>(file: File, mode: FileMode, use: (handle: FileHandle) => T): T {
+function withHandle<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
   const handle = file.open(mode);
   try {
-    return use(handle);
+    return work(handle);
   } finally {
     handle.close();
   }
