@@ -1,3 +1,4 @@
+import { DOWNLOAD_TIMING } from "@shared/model/download";
 import type { ModelManifest } from "@shared/model/manifest";
 import type { ModelStatus } from "@shared/model/model";
 import { openModel } from "@shared/model/open-model";
@@ -9,6 +10,9 @@ import { createNodeModelPlatform } from "./model-platform";
 /** The app waits for a network without end, but a command must not. */
 const MAX_FRUITLESS_TRIES = 5;
 
+/** A caching proxy may fetch the whole file before it sends the first byte. */
+const TIMING = { ...DOWNLOAD_TIMING, stallMs: 60_000 };
+
 /** Runs the app's download to its end, going on from whatever is at `MODEL_PATH` in `folder`. */
 export async function downloadModelTo(
   folder: string,
@@ -19,7 +23,7 @@ export async function downloadModelTo(
   const connection = openNodeDatabase(":memory:");
   const database = await prepareDatabase(connection);
   const platform = createNodeModelPlatform(folder, database, url, manifest);
-  const model = await openModel(platform, async () => {});
+  const model = await openModel(platform, async () => {}, TIMING);
   let tries = 0;
 
   try {

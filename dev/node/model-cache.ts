@@ -15,7 +15,7 @@ import { downloadModelTo } from "./download-model";
 const DRAFT = /^download-(\d+)-/;
 
 /** A draft that was not touched for this long is abandoned, though its process id be in use. */
-const ABANDONED_MS = 60_000;
+const ABANDONED_MS = 120_000;
 
 interface CacheOptions {
   folder: string;

@@ -2,10 +2,11 @@ import { describeError } from "../errors";
 import type { Platform } from "../platform";
 import { isDiskFull, NOT_ENOUGH_STORAGE } from "../storage/full-disk";
 import { sleep, throwIfAborted } from "../waiting";
+import { ConnectionLostError } from "./line";
 import { MODEL_PATH } from "./manifest";
 import { RefusalError } from "./model-source";
 import type { StatusKeeper } from "./model-status";
-import { ConnectionLostError, transferModel } from "./transfer";
+import { transferModel } from "./transfer";
 import { verifyModelFile } from "./verify";
 
 /** Free storage that must remain once the model is whole. */

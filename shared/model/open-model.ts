@@ -13,8 +13,8 @@ import type { Model, ModelAsset } from "./model";
 import { openModelStatus } from "./model-status";
 import { verifyModelFile } from "./verify";
 
-/** A phone sold with 6 GB reports as little as 5.3 GiB, and one with 4 GB under 4. */
-const LOW_MEMORY_BYTES = 5 * 2 ** 30;
+/** "Under 6 GB". A phone sold with 6 GB reports less, since the system keeps some for itself. */
+const LOW_MEMORY_BYTES = 5.2 * 2 ** 30;
 
 const DAMAGED = "The speech model's file was damaged, so it was deleted. Download it again.";
 

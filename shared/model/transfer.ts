@@ -1,13 +1,9 @@
 import type { Platform } from "../platform";
-import { throwIfAborted, untilAborted } from "../waiting";
+import { throwIfAborted } from "../waiting";
+import { ConnectionLostError, createLine, type Line } from "./line";
 import { MODEL_PATH } from "./manifest";
 import { RefusalError, type ByteRange } from "./model-source";
 import { createSpeedMeter } from "./speed-meter";
-
-/** The connection dropped, stalled or could not be made. The bytes on disk are good. */
-export class ConnectionLostError extends Error {
-  override name = "ConnectionLostError";
-}
 
 export interface TransferOptions {
   signal: AbortSignal;
@@ -24,35 +20,10 @@ type TransferPlatform = Pick<Platform, "files" | "modelSource" | "modelUrl" | "m
 
 const wrongSize = (): RefusalError => new RefusalError("its file has the wrong size");
 
-/** Requests that are dropped together: on a stall, on an abort, or when they are of no use. */
-function createLine(): {
-  wait<Result>(call: (signal: AbortSignal) => Promise<Result>): Promise<Result>;
-  hangUp(): void;
-  redial(): void;
-} {
-  let controller = new AbortController();
-  return {
-    async wait(call) {
-      try {
-        return await untilAborted(call(controller.signal), controller.signal);
-      } catch (error) {
-        if (error instanceof RefusalError) throw error;
-        throw new ConnectionLostError(String(error));
-      }
-    },
-    hangUp: () => controller.abort(),
-    redial() {
-      throwIfAborted(controller.signal);
-      controller.abort();
-      controller = new AbortController();
-    },
-  };
-}
-
 /** A range that begins at `from` or before it. */
 async function openRange(
   { modelSource, modelUrl, modelManifest }: TransferPlatform,
-  line: ReturnType<typeof createLine>,
+  line: Line,
   from: number,
 ): Promise<ByteRange> {
   const { size, acceptsRanges } = await line.wait((signal) => modelSource.head(modelUrl, signal));
@@ -75,20 +46,16 @@ export async function transferModel(
   from: number,
   { signal, tickMs, stallMs, onConnected, onProgress }: TransferOptions,
 ): Promise<void> {
-  throwIfAborted(signal);
   const { totalBytes } = platform.modelManifest;
   const file = await platform.files.openAppender(MODEL_PATH);
-  const line = createLine();
+  const line = createLine(stallMs);
   const measureSpeed = createSpeedMeter(Date.now());
   let doneBytes = from;
   let receivedBytes = 0;
-  // Counted in ticks, not read from the clock, which runs on while the system has the app frozen.
-  let silentMs = 0;
 
   const ticker = setInterval(() => {
-    silentMs += tickMs;
-    if (silentMs > stallMs) line.hangUp();
-    else if (receivedBytes > 0) onProgress(doneBytes, measureSpeed(receivedBytes, Date.now()));
+    line.tick(tickMs);
+    if (receivedBytes > 0) onProgress(doneBytes, measureSpeed(receivedBytes, Date.now()));
   }, tickMs);
   signal.addEventListener("abort", line.hangUp);
 
@@ -98,7 +65,6 @@ export async function transferModel(
     while (doneBytes < totalBytes) {
       const bytes = await line.wait(() => range.read());
       if (bytes === null) throw new ConnectionLostError("The answer ended early.");
-      silentMs = 0;
       if (receivedBytes === 0) await onConnected();
       receivedBytes += bytes.length;
 
