@@ -1,0 +1,45 @@
+import { Graph } from "./graph";
+import type { Value } from "./value";
+
+interface Arrays {
+  float32: Float32Array;
+  int32: Int32Array;
+}
+
+/** The names and types of a program's inputs or outputs. All of them are flat arrays. */
+export type Ports = Record<string, keyof Arrays>;
+export type PortData<P extends Ports> = { [Name in keyof P]: Arrays[P[Name]] };
+type PortValues<P extends Ports> = { [Name in keyof P]: Value };
+
+/** One graph that the engine runs. */
+export interface Program<In extends Ports = Ports, Out extends Ports = Ports> {
+  /** Also the name of its file. */
+  name: string;
+  /** Too little work to share among threads. */
+  light?: boolean;
+  inputs: In;
+  outputs: Out;
+  build(inputs: PortValues<In>, graph: Graph): PortValues<Out>;
+}
+
+export type RunProgram = <In extends Ports, Out extends Ports>(
+  program: Program<In, Out>,
+  inputs: PortData<In>,
+) => Promise<PortData<Out>>;
+
+export function defineProgram<const In extends Ports, const Out extends Ports>(
+  program: Program<In, Out>,
+): Program<In, Out> {
+  return program;
+}
+
+export function encodeProgram(program: Program): Uint8Array {
+  const graph = new Graph();
+  const inputs = Object.fromEntries(
+    Object.entries(program.inputs).map(([name, type]) => [name, graph.input(name, type, [null])]),
+  );
+  for (const [name, value] of Object.entries(program.build(inputs, graph))) {
+    graph.output(name, value.reshape([-1]), [null]);
+  }
+  return graph.encode();
+}

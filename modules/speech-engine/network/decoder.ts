@@ -1,0 +1,36 @@
+import type { Value } from "../graph/value";
+import { adainResBlock } from "./adain-res-block";
+import { generator } from "./generator";
+import { conv1d, repeatEach, toChannelsFirst, toTimeFirst } from "./layers";
+import { FEATURES } from "./text-encoder";
+import type { Module } from "./weights";
+
+export interface DecoderInputs {
+  /** The text encoder's features for each 25 ms frame: [frames, 512]. */
+  features: Value;
+  /** As the prosody predictor gives them: [2 * frames]. */
+  pitch: Value;
+  energy: Value;
+  /** The spectrum of the harmonic source: [120 * frames + 1, 22]. */
+  source: Value;
+  /** The first half of a voice's style: [1, 128]. */
+  timbre: Value;
+  /** Each frame's weight, as in `sharesOf`: [frames]. */
+  weights: Value;
+}
+
+/** The reference's Decoder. The result is [2 * frames, 300] samples. */
+export function decoder(module: Module, inputs: DecoderInputs): Value {
+  const { timbre, weights } = inputs;
+  const features = toChannelsFirst(inputs.features, FEATURES);
+  const pitch = conv1d(module.at("F0_conv"), inputs.pitch.reshape([1, 1, -1]), 2);
+  const energy = conv1d(module.at("N_conv"), inputs.energy.reshape([1, 1, -1]), 2);
+  const reminder = conv1d(module.at("asr_res.0"), features);
+
+  let x = adainResBlock(module.at("encode"), features.concat(1, pitch, energy), timbre, weights);
+  for (const block of [0, 1, 2, 3].map((i) => module.at(`decode.${i}`))) {
+    x = adainResBlock(block, x.concat(1, reminder, pitch, energy), timbre, weights);
+  }
+  const steps = toTimeFirst(x, FEATURES);
+  return generator(module.at("generator"), steps, inputs.source, timbre, repeatEach(weights, 2));
+}

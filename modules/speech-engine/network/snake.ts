@@ -1,0 +1,35 @@
+import type { Graph } from "../graph/graph";
+import type { Value } from "../graph/value";
+
+/** Table entries in a radian. The error in sin² is then at most 0.0005. */
+export const SNAKE_UNITS = 1024;
+
+/** The table reaches this many radians either way. Speech stays under a tenth of it. */
+const REACH = 512;
+
+/** The runtime gives each row of the table to one thread. */
+const COPIES = 4;
+
+/**
+ * Makes Snake, z + sin²z, for [rows, channels] in units of 1 / SNAKE_UNITS. The sine comes from a
+ * table, since the runtime's own is slow and works on one thread.
+ */
+export function snake(graph: Graph, channels: number): (z: Value) => Value {
+  // A cast rounds toward zero, so an entry holds the middle of its step. A negative index counts
+  // from the end, where the table lies mirrored.
+  const half = REACH * SNAKE_UNITS;
+  const table = graph
+    .range(0, half)
+    .concat(0, graph.range(half, 0, -1))
+    .cast("float32")
+    .add(0.5)
+    .div(SNAKE_UNITS)
+    .apply("Sin")
+    .square()
+    .mul(SNAKE_UNITS)
+    .expand([COPIES, 1]);
+  return (z) => {
+    const entries = z.cast("int32").reshape([COPIES, -1]);
+    return z.add(table.apply("GatherElements", [entries], { axis: 1 }).reshape([-1, channels]));
+  };
+}

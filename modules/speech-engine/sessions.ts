@@ -1,0 +1,62 @@
+import type { InferenceSession } from "onnxruntime-common";
+
+import { encodeProgram, type PortData, type Ports, type Program } from "./graph/program";
+import type { EngineHost, Runtime } from "./host";
+
+interface OpenProgram {
+  runtime: Runtime;
+  session: InferenceSession;
+}
+
+/** The programs that are loaded. Loads, runs and releases take turns, in the order asked. */
+export class Sessions {
+  /** Time spent loading so far, which is no part of a job's measured time. */
+  loadingMs = 0;
+  private readonly loaded = new Map<Program, OpenProgram>();
+  private turn: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly host: EngineHost) {}
+
+  run<In extends Ports, Out extends Ports>(
+    program: Program<In, Out>,
+    inputs: PortData<In>,
+  ): Promise<PortData<Out>> {
+    return this.inTurn(async () => {
+      const { runtime, session } = this.loaded.get(program) ?? (await this.load(program));
+      // The phone's runtime reads an array's buffer from its start, so a view must be copied.
+      const feeds = Object.entries(inputs).map(([name, data]: [string, Float32Array]) => [
+        name,
+        new runtime.Tensor(data.byteLength === data.buffer.byteLength ? data : data.slice()),
+      ]);
+      const outputs = Object.entries(await session.run(Object.fromEntries(feeds)));
+      return Object.fromEntries(outputs.map(([name, { data }]) => [name, data])) as PortData<Out>;
+    });
+  }
+
+  release(): Promise<void> {
+    return this.inTurn(async () => {
+      const open = [...this.loaded.values()];
+      this.loaded.clear();
+      for (const { session } of open) await session.release();
+    });
+  }
+
+  private async load(program: Program): Promise<OpenProgram> {
+    const start = performance.now();
+    const runtime = await this.host.loadRuntime();
+    const session = await runtime.openSession(program.name, encodeProgram(program), {
+      intraOpNumThreads: program.light ? 1 : this.host.threads,
+      // Shapes differ from run to run, so a planned layout would only hold memory.
+      enableMemPattern: false,
+    });
+    this.loaded.set(program, { runtime, session });
+    this.loadingMs += performance.now() - start;
+    return { runtime, session };
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.turn.then(work);
+    this.turn = Promise.allSettled([result]);
+    return result;
+  }
+}
