@@ -9,7 +9,8 @@ const DOTTED_LETTERS = /^(?:[a-z]\.)+[a-z]$|^\d[\d:]*[ap]\.m$/i;
 
 const withoutOpeners = (word: string): string => word.replace(/^["'([]+/, "");
 
-function startsSentence(word: string): boolean {
+/** Whether this word, after an abbreviation, shows that its dot was also a full stop. */
+export function startsSentence(word: string): boolean {
   const letters = /^[A-Z][A-Za-z']*(?!\.)/.exec(withoutOpeners(word))?.[0] ?? "";
   const lower = letters.toLowerCase();
   return SENTENCE_STARTERS.has(lower) || SENTENCE_STARTERS.has(lower.split("'")[0]);
