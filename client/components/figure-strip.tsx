@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
@@ -13,8 +13,8 @@ export interface Figure {
   testID?: string;
 }
 
-/** Above this text scale three figures no longer fit side by side on a small phone. */
-const MAX_STRIP_SCALE = 1.05;
+/** The mean width that a figure needs at normal text size, in points. */
+const CELL_WIDTH = { even: 84, fitted: 98 };
 
 interface FigureStripProps {
   figures: Figure[];
@@ -22,16 +22,20 @@ interface FigureStripProps {
   even?: boolean;
 }
 
-/** A few labelled numbers side by side, or one to a line when text is large. */
+/** A few labelled numbers side by side, or one to a line where they do not fit. */
 export function FigureStrip({ figures, even }: FigureStripProps): ReactElement {
   const { colors, textScale } = useTheme();
-  const stacked = textScale > MAX_STRIP_SCALE;
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const stacked = width < figures.length * CELL_WIDTH[even ? "even" : "fitted"] * textScale;
   const divider = [
     stacked ? styles.lineDivider : styles.cellDivider,
     { borderColor: colors.track },
   ];
   return (
-    <View style={!stacked && styles.strip}>
+    <View
+      style={!stacked && styles.strip}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {figures.map(({ label, value, highlighted, testID }, index) => (
         <View
           key={label}

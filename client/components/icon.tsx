@@ -7,7 +7,7 @@ import { useTheme } from "@/contexts/theme-context";
 
 /** The shapes that Feather lacks, by their names in Ionicons. */
 const EXTRA_ICONS = {
-  dice: "dice-outline",
+  dice: "dice",
   "star-filled": "star",
   "play-filled": "play",
   "pause-filled": "pause",

@@ -12,11 +12,7 @@ export function PrivacyCard(): ReactElement {
         detail="Your text, recordings and voices never leave this device unless you share them."
       />
       <InfoRow icon="eye-off" title="No account, no tracking" detail="Hushwren collects no data." />
-      <InfoRow
-        icon="wifi-off"
-        title="Works offline"
-        detail="The model is the only thing it ever downloads."
-      />
+      <InfoRow icon="wifi-off" title="Works offline" detail="The model is its only download." />
     </Card>
   );
 }

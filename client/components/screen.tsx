@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type ReactElement, type ReactNode } from "react";
+import { useContext, useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -47,6 +47,12 @@ export function Screen({
   };
   const page = [styles.page, { paddingHorizontal: wide ? space.xxxl : space.lg }];
 
+  // A line marks where content passes under the footer.
+  const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const overflows = !scrolls || contentHeight > viewHeight + 1;
+  const footerEdge = { borderColor: overflows ? colors.divider : colors.page };
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -71,15 +77,17 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             style={styles.fill}
-            contentContainerStyle={[page, styles.content]}
+            contentContainerStyle={[page, styles.content, !!footer && styles.aboveFooter]}
             keyboardShouldPersistTaps="handled"
+            onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[page, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[page, styles.footer]}>{footer}</View>}
+        {footer && <View style={[page, styles.footer, footerEdge]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -96,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   content: { flexGrow: 1, gap: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: { gap: space.sm, paddingVertical: space.md, borderTopWidth: 1 },
 });

@@ -8,19 +8,25 @@ import { useTheme } from "@/contexts/theme-context";
 const BAR_WIDTH = 3;
 const BAR_PITCH = 6;
 
-/** One upright stroke for each bar that fits, as tall as the highest peak under it. */
+/**
+ * One upright stroke for each bar that fits. A bar is the mean of the peaks under it: their
+ * highest would draw a long speech as a flat block.
+ */
 function barsPath(peaks: readonly number[], width: number, height: number): string {
   const count = Math.min(peaks.length, Math.floor(width / BAR_PITCH));
-  const loudest = Math.max(...peaks) || 1;
-  return Array.from({ length: count }, (_, bar) => {
+  const levels = Array.from({ length: count }, (_, bar) => {
     const from = Math.floor((bar * peaks.length) / count);
     const to = Math.floor(((bar + 1) * peaks.length) / count);
-    const level = Math.max(...peaks.slice(from, to)) / loudest;
+    return peaks.slice(from, to).reduce((sum, peak) => sum + peak) / (to - from);
+  });
+  const loudest = Math.max(...levels) || 1;
+  const strokes = levels.map((level, bar) => {
     // Silence keeps a length, so that its round caps still draw a dot.
-    const length = Math.max(0.1, level * (height - BAR_WIDTH));
+    const length = Math.max(0.1, (level / loudest) * (height - BAR_WIDTH));
     const x = ((bar + 0.5) * width) / count;
     return `M${x.toFixed(1)} ${((height - length) / 2).toFixed(1)}v${length.toFixed(1)}`;
-  }).join("");
+  });
+  return strokes.join("");
 }
 
 interface WaveformProps {

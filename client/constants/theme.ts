@@ -48,7 +48,7 @@ const dark: Palette = {
   secondary: "#A9B7C9",
   onGold: "#0F1C3F",
   accent: "#E5C95C",
-  accentTint: "#343E4E",
+  accentTint: "#3B4147",
   accentLine: "#E5C95C",
   track: "#465A7D",
   good: "#6BE9D2",

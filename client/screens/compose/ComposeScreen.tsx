@@ -2,30 +2,28 @@ import { useState, type ReactElement } from "react";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
-import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { Card, Divider } from "@/components/card";
 import { JobProgress } from "@/components/job-progress";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
-import { SeedField } from "@/components/seed-field";
 import { TextWell } from "@/components/text-well";
 import { space } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
 import { useTheme } from "@/contexts/theme-context";
 import { useAttempt } from "@/hooks/use-attempt";
+import { useWideWindow } from "@/hooks/use-wide-window";
 import type { TabScreenProps } from "@/navigation/routes";
 import type { Generation } from "@shared/history/generation";
 import { countCharacters, MAX_TEXT_LENGTH } from "@shared/text/limits";
 
+import { DeliveryCard } from "./delivery-card";
 import { useComposeJobs } from "./use-compose-jobs";
 import { useSeed } from "./use-seed";
-import { VoiceRow } from "./voice-row";
 import { WaitingResult } from "./waiting-result";
 
 /** From this window width, the sidebar leaves room for the text beside its controls. */
-const TWO_COLUMN_WIDTH = 960;
-const CONTROLS_WIDTH = 320;
+const TWO_COLUMN_WIDTH = 1000;
+const CONTROLS_WIDTH = 352;
 const WELL_HEIGHT = 128;
 /** The share of the window that jobs and messages take before they scroll. */
 const MAX_ACTIVITY_SHARE = 0.3;
@@ -34,13 +32,13 @@ export function ComposeScreen({ navigation }: TabScreenProps<"Compose">): ReactE
   const studio = useStudio();
   const voice = useStore(studio.voices.store, (state) => state.chosen);
   const [text, setText] = useState("");
-  const { typed, seed, type } = useSeed();
+  const seed = useSeed();
   const starting = useAttempt();
-  const saving = useAttempt();
-  const { jobs, waiting, failure, clearWaiting, clearFailure } = useComposeJobs(handleOpen);
+  const { jobs, waiting, failure, openWaiting, clearFailure } = useComposeJobs(handleOpen);
 
   const window = useWindowDimensions();
   const { textScale } = useTheme();
+  const wide = useWideWindow();
   const twoColumns = window.width >= TWO_COLUMN_WIDTH;
 
   const hasText = text.trim() !== "" && countCharacters(text) <= MAX_TEXT_LENGTH;
@@ -55,16 +53,13 @@ export function ComposeScreen({ navigation }: TabScreenProps<"Compose">): ReactE
     starting.clearError();
   }
 
-  function handleChangeSeed(changed: string): void {
-    saving.attempt("The seed could not be saved", () => type(changed));
-  }
-
   function handleGenerate(): void {
-    if (seed === null) return;
+    const { value } = seed;
+    if (value === null) return;
     Keyboard.dismiss();
     clearFailure();
     starting.attempt("The speech could not be started", () =>
-      studio.speech.generate({ text, voiceId: voice.id, seed, source: "compose" }),
+      studio.speech.generate({ text, voiceId: voice.id, seed: value, source: "compose" }),
     );
   }
 
@@ -78,23 +73,14 @@ export function ComposeScreen({ navigation }: TabScreenProps<"Compose">): ReactE
         testID="job-error"
       />
     ),
-    waiting && (
-      <WaitingResult
-        key="waiting"
-        text={waiting.text}
-        onOpen={() => {
-          clearWaiting();
-          handleOpen(waiting);
-        }}
-      />
-    ),
+    waiting && <WaitingResult key="waiting" text={waiting.text} onOpen={openWaiting} />,
     ...jobs.map((job) => <JobProgress key={job.id} job={job} />),
   ].filter(Boolean);
 
   const generateButton = (
     <Button
       title="Generate"
-      disabled={!hasText || seed === null}
+      disabled={!hasText || seed.value === null}
       onPress={handleGenerate}
       testID="generate"
     />
@@ -131,19 +117,12 @@ export function ComposeScreen({ navigation }: TabScreenProps<"Compose">): ReactE
           />
         </View>
         <View style={[styles.controls, twoColumns && { width: CONTROLS_WIDTH }]}>
-          <Card>
-            <VoiceRow voice={voice} onPress={() => navigation.navigate("VoicePicker")} />
-            <Divider />
-            <SeedField
-              value={typed}
-              onChangeText={handleChangeSeed}
-              onRoll={() => handleChangeSeed(String(studio.randomSeed()))}
-            />
-            <AppText variant="caption" color="secondary">
-              The same seed repeats a delivery. A new one varies it.
-            </AppText>
-          </Card>
-          {saving.error ? <Notice tone="error" message={saving.error} /> : null}
+          <DeliveryCard
+            voice={voice}
+            seed={seed}
+            sideBySide={wide && !twoColumns}
+            onPickVoice={() => navigation.navigate("VoicePicker")}
+          />
           {twoColumns && generateButton}
           {twoColumns && activity}
         </View>

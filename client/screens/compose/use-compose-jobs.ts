@@ -17,7 +17,7 @@ interface ComposeJobs {
   waiting: Generation | null;
   /** Why the last job failed. */
   failure: string | null;
-  clearWaiting(): void;
+  openWaiting(): void;
   clearFailure(): void;
 }
 
@@ -34,12 +34,17 @@ export function useComposeJobs(onOpen: (generation: Generation) => void): Compos
   const [waiting, setWaiting] = useState<Generation | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
 
+  function open(generation: Generation): void {
+    setWaiting(null);
+    onOpen(generation);
+  }
+
   const handleOutcome = useEffectEvent((job: SpeechJob, outcome: JobOutcome<Generation>) => {
     if (outcome.state === "done") playHaptic("success");
     if (claimedJobs.has(job)) return;
     if (outcome.state === "error") setFailure(outcome.message);
     if (outcome.state !== "done") return;
-    if (navigation.isFocused()) onOpen(outcome.result);
+    if (navigation.isFocused()) open(outcome.result);
     else setWaiting(outcome.result);
   });
 
@@ -62,7 +67,7 @@ export function useComposeJobs(onOpen: (generation: Generation) => void): Compos
     jobs,
     waiting,
     failure,
-    clearWaiting: () => setWaiting(null),
+    openWaiting: () => waiting && open(waiting),
     clearFailure: () => setFailure(null),
   };
 }

@@ -4,10 +4,10 @@ import { useStore } from "zustand";
 import { useStudio } from "@/contexts/services-context";
 import { parseSeed } from "@shared/speech/seed";
 
-interface Seed {
+export interface Seed {
   typed: string;
   /** Null while the field holds no seed. */
-  seed: number | null;
+  value: number | null;
   /** Rejects if the seed could not be saved. */
   type(typed: string): Promise<void>;
 }
@@ -21,7 +21,7 @@ export function useSeed(): Seed {
 
   return {
     typed,
-    seed: parseSeed(typed),
+    value: parseSeed(typed),
     async type(text) {
       const seed = parseSeed(text);
       setDraft({ typed: text, savedSeed: seed ?? lastSeed });

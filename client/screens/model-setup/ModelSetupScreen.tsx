@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { Columns } from "@/components/columns";
 import type { IconName } from "@/components/icon";
 import { Notice } from "@/components/notice";
 import { PrivacyCard } from "@/components/privacy-card";
@@ -66,27 +64,26 @@ export function ModelSetupScreen(): ReactElement {
 
   return (
     <Screen footer={!wide && action} testID="model-setup-screen">
-      <View style={styles.page}>
-        <Columns
-          main={<ModelHero status={status} />}
-          side={
-            <>
-              {model.lowMemory && (
-                <Notice tone="warning" message={LOW_MEMORY} testID="memory-warning" />
-              )}
-              <PrivacyCard />
-              <AppText variant="small" color="secondary" centered>
-                Hushwren speaks English only.
-              </AppText>
-              {wide && action}
-            </>
-          }
-        />
+      <View style={[styles.page, wide && styles.columns]}>
+        <View style={wide ? styles.column : styles.hero}>
+          <ModelHero status={status} />
+        </View>
+        <View style={[styles.details, wide && styles.column]}>
+          {model.lowMemory && (
+            <Notice tone="warning" message={LOW_MEMORY} testID="memory-warning" />
+          )}
+          <PrivacyCard />
+          {wide && action}
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: "center", paddingTop: space.lg },
+  page: { flexGrow: 1, gap: space.md, paddingTop: space.lg },
+  columns: { flexDirection: "row", gap: space.xxxl, paddingBottom: space.lg },
+  column: { flex: 1 },
+  hero: { flexGrow: 1 },
+  details: { justifyContent: "center", gap: space.md },
 });

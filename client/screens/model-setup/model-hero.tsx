@@ -4,16 +4,16 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { FigureStrip, type Figure } from "@/components/figure-strip";
 import { Mark } from "@/components/mark";
+import { NavyCard } from "@/components/navy-card";
 import { ProgressRing } from "@/components/progress-ring";
-import { brand, radius, space } from "@/constants/theme";
-import { ThemeProvider, useTheme } from "@/contexts/theme-context";
+import { radius, space } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useWideWindow } from "@/hooks/use-wide-window";
 import { formatBytes, toPercent } from "@/lib/format";
 import type { ModelState, ModelStatus } from "@shared/model/model";
 
 const STATE_NAMES: Record<ModelState, string> = {
-  absent: "Download the speech model to begin",
+  absent: "Download the model to begin",
   downloading: "Downloading",
   paused: "Paused",
   verifying: "Verifying",
@@ -22,7 +22,7 @@ const STATE_NAMES: Record<ModelState, string> = {
 };
 
 /** The ring's share of the window's height, so that a small phone keeps the figures in view. */
-const RING_SHARE = { phone: 0.16, wide: 0.28 };
+const RING_SHARE = { phone: 0.18, wide: 0.26 };
 
 function figuresOf(status: ModelStatus, fraction: number): Figure[] {
   const { state, doneBytes, bytesPerSecond } = status;
@@ -41,7 +41,6 @@ function figuresOf(status: ModelStatus, fraction: number): Figure[] {
 
 export function ModelHero({ status }: { status: ModelStatus }): ReactElement {
   const { state, doneBytes, totalBytes, freeBytes, verifyProgress } = status;
-  const backgroundColor = useTheme().scheme === "dark" ? brand.navyLight : brand.navy;
   const wide = useWideWindow();
   const ringSize = useWindowDimensions().height * RING_SHARE[wide ? "wide" : "phone"];
   const fraction = verifyProgress ?? doneBytes / totalBytes;
@@ -49,29 +48,32 @@ export function ModelHero({ status }: { status: ModelStatus }): ReactElement {
   useAnnouncement(STATE_NAMES[state]);
 
   return (
-    <ThemeProvider appearance="dark">
-      <View style={[styles.hero, wide && styles.wideHero, { backgroundColor }]}>
-        <View style={styles.centre}>
-          <ProgressRing label="Speech model" fraction={fraction} size={ringSize}>
-            <Mark size={ringSize * 0.62} />
-          </ProgressRing>
-          <View>
-            <AppText variant={wide ? "hero" : "title"} role="heading" centered maxScale={1.3}>
-              Hushwren
-            </AppText>
-            <AppText variant="control" color="accent" centered testID="model-state">
-              {STATE_NAMES[state]}
-            </AppText>
-            <AppText variant="small" color="secondary" centered testID="model-size">
-              {formatBytes(totalBytes)} model{free}
-            </AppText>
-          </View>
+    <NavyCard style={[styles.hero, wide && styles.wideHero]}>
+      <View style={styles.centre}>
+        <ProgressRing label="Speech model" fraction={fraction} size={ringSize}>
+          <Mark size={ringSize * 0.62} />
+        </ProgressRing>
+        <View>
+          <AppText variant={wide ? "hero" : "title"} role="heading" centered maxScale={1.3}>
+            Hushwren
+          </AppText>
+          <AppText variant="small" color="secondary" centered>
+            Text to speech, in English only
+          </AppText>
         </View>
-        {state !== "absent" && state !== "failed" && (
-          <FigureStrip even figures={figuresOf(status, fraction)} />
-        )}
+        <View>
+          <AppText variant="control" color="accent" centered testID="model-state">
+            {STATE_NAMES[state]}
+          </AppText>
+          <AppText variant="small" color="secondary" centered testID="model-size">
+            {formatBytes(totalBytes)} model{free}
+          </AppText>
+        </View>
       </View>
-    </ThemeProvider>
+      {state !== "absent" && state !== "failed" && (
+        <FigureStrip even figures={figuresOf(status, fraction)} />
+      )}
+    </NavyCard>
   );
 }
 
@@ -80,10 +82,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: "center",
     gap: space.lg,
-    paddingHorizontal: space.lg,
     paddingVertical: space.xl,
     borderRadius: radius.dialog,
   },
-  wideHero: { gap: space.xxxl, paddingVertical: space.huge },
+  wideHero: { gap: space.huge, padding: space.xxl },
   centre: { alignItems: "center", gap: space.md },
 });

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card, Divider } from "@/components/card";
+import { Divider } from "@/components/card";
 import { FigureStrip } from "@/components/figure-strip";
+import { NavyCard } from "@/components/navy-card";
 import { Notice } from "@/components/notice";
 import { PlayButton } from "@/components/play-button";
 import { Waveform } from "@/components/waveform";
@@ -33,7 +34,7 @@ export function PlayerCard({ generation, autoPlay }: PlayerCardProps): ReactElem
   useEffect(() => void handleShown(), []);
 
   return (
-    <Card>
+    <NavyCard>
       <View style={styles.waveform}>
         <Waveform peaks={peaks} height={wide ? 200 : 104} played={played} testID="waveform" />
       </View>
@@ -49,7 +50,7 @@ export function PlayerCard({ generation, autoPlay }: PlayerCardProps): ReactElem
           { label: "Seed", value: String(seed), testID: "result-seed" },
         ]}
       />
-    </Card>
+    </NavyCard>
   );
 }
 

@@ -30,7 +30,9 @@ export function ResultView({ generationId, ...props }: ResultViewProps): ReactEl
   const loaded = useGeneration(generationId);
   switch (loaded.state) {
     case "loading":
-      return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.wait} />;
+      return (
+        <ActivityIndicator accessibilityLabel="Loading" color={colors.accent} style={styles.wait} />
+      );
     case "deleted":
       return <EmptyState icon="trash-2" title="This result has been deleted" />;
     case "failed":

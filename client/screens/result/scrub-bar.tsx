@@ -59,6 +59,7 @@ export function ScrubBar({ clip, played, children }: ScrubBarProps): ReactElemen
     resumeAfterSlide.current = false;
   }
 
+  const spoken = `${formatClock(tickMs)} of ${formatClock(durationMs)}`;
   const gold = { backgroundColor: colors.accentLine };
   return (
     <View>
@@ -69,11 +70,13 @@ export function ScrubBar({ clip, played, children }: ScrubBarProps): ReactElemen
           </Animated.View>
         </View>
         <Slider
-          aria-label="Position"
+          // A phone reads these two, since only React Native's own views translate aria props.
+          accessibilityLabel="Position"
+          accessibilityValue={{ text: spoken }}
           aria-valuemin={0}
           aria-valuemax={durationMs}
           aria-valuenow={tickMs}
-          aria-valuetext={`${formatClock(tickMs)} of ${formatClock(durationMs)}`}
+          aria-valuetext={spoken}
           maximumValue={durationMs}
           value={tickMs}
           tapToSeek
