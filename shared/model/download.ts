@@ -10,7 +10,7 @@ import { transferModel } from "./transfer";
 import { verifyModelFile } from "./verify";
 
 /** Free storage that must remain once the model is whole. */
-export const SPARE_BYTES = 500e6;
+const SPARE_BYTES = 500e6;
 
 export const WAITING_FOR_NETWORK = {
   pausedBy: "network",

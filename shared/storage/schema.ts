@@ -102,8 +102,8 @@ export async function prepareDatabase(connection: Database): Promise<Database> {
 }
 
 /**
- * Call after a delete. `secure_delete` zeroes a row where it lies, but not the copies left behind
- * when it moved between pages. Rebuilding needs free space, which a delete must never depend on.
+ * Call after a delete. `secure_delete` has zeroed the rows; this gives their space back and makes
+ * the file anew from live rows alone. It needs free space, which a delete must not depend on.
  */
 export function eraseDeletedRows(database: Database): Promise<void> {
   return bestEffort("rebuild the database", database.execAsync("VACUUM"));

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import fs from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test } from "vitest";
@@ -26,7 +26,7 @@ const history = fc.record({
   ),
 });
 
-test("200 random download histories each end ready with the right bytes", async () => {
+async function runHistories(seed: number, numRuns: number) {
   const device = await createDevice({ totalBytes: 400_000, pieceBytes: 150_000 });
   const right = device.server.bytes();
   const boot = () => bootModel(device, { tickMs: 5, stallMs: 40, firstRetryMs: 1 });
@@ -59,6 +59,11 @@ test("200 random download histories each end ready with the right bytes", async 
       if (pausedByUser) await model.download();
       await expectReadyWithRightBytes(device, model);
     }),
-    { seed: 2027, numRuns: 200, endOnFailure: true },
+    { seed, numRuns, endOnFailure: true },
   );
+}
+
+test("200 random download histories each end ready with the right bytes", async () => {
+  // A history is mostly waiting, so five devices go at once.
+  await Promise.all([1, 2, 3, 4, 5].map((seed) => runHistories(seed, 40)));
 });

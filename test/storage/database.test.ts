@@ -2,6 +2,7 @@ import fs from "node:fs";
 import { expect, test } from "vitest";
 
 import { prepareDatabase } from "@shared/storage/schema";
+import { openStudio } from "@shared/studio";
 
 import { openNodeDatabase } from "../../dev/node/database";
 import { fingerprintOf, newVoice, ownedFiles, readyStudio, speak } from "../support/studio";
@@ -71,4 +72,15 @@ test("a database from a newer release is refused, not changed", async () => {
   await expect(prepareDatabase(database)).rejects.toThrow("Update the app");
   expect(await database.getAllAsync("SELECT name FROM sqlite_schema", [])).toEqual([]);
   database.close();
+});
+
+test("SQLite's own error for a full disk is told in the user's words", async () => {
+  const { device } = await readyStudio();
+  const studio = await device.boot(async (platform) => {
+    await platform.database.execAsync("PRAGMA max_page_count = 1");
+    return openStudio(platform);
+  });
+  const voice = newVoice("Mine", { picture: new Uint8Array(4) });
+  await expect(studio.voices.add(voice)).rejects.toThrow("Not enough storage");
+  expect(device.files()).toEqual(await ownedFiles(studio));
 });
