@@ -15,6 +15,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },

@@ -2,6 +2,7 @@ import * as ort from "onnxruntime-web/wasm";
 
 import { createEngine, type Runtime, WEIGHTS_FILE } from "@modules/speech-engine";
 import { MODEL_PATH } from "@shared/model/manifest";
+import { yieldThread } from "@shared/waiting";
 
 import { readBlob } from "../browser/opfs";
 import { ROUTES } from "../routes";
@@ -16,11 +17,21 @@ async function fetchRuntimeFile(extension: string): Promise<Blob> {
   return response.blob();
 }
 
+/** A run blocks this thread. Without a turn between runs, Cancel would wait for the whole job. */
+function yieldingAfterRuns(session: ort.InferenceSession): ort.InferenceSession {
+  const run = session.run.bind(session);
+  return Object.assign(session, {
+    run: (...args: Parameters<typeof run>) => run(...args).finally(yieldThread),
+  });
+}
+
 const runtime: Runtime = {
   Tensor: ort.Tensor,
   async openSession(_name, graph, options) {
     const externalData = [{ path: WEIGHTS_FILE, data: await readBlob(MODEL_PATH) }];
-    return ort.InferenceSession.create(graph, { ...options, externalData });
+    return yieldingAfterRuns(
+      await ort.InferenceSession.create(graph, { ...options, externalData }),
+    );
   },
 };
 

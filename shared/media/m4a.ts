@@ -6,6 +6,7 @@ import {
   Output,
 } from "mediabunny";
 
+import { yieldThread } from "../waiting";
 import type { AudioEncoder } from "./audio-encoder";
 
 export interface AacFrames {
@@ -76,7 +77,7 @@ async function mux(
     const length = Math.min(FRAME_SAMPLES, sampleCount - start);
     const packet = new EncodedPacket(frames[index], "key", start / sampleRate, length / sampleRate);
     await track.add(packet, index === 0 ? { decoderConfig } : undefined);
-    if ((index + 1) % FRAMES_PER_TURN === 0) await new Promise((next) => setTimeout(next));
+    if ((index + 1) % FRAMES_PER_TURN === 0) await yieldThread();
   }
   await output.finalize();
   return new Uint8Array(target.buffer!);
