@@ -28,5 +28,5 @@ export function Columns({ main, side }: ColumnsProps): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xxl, rowGap: space.lg },
-  column: { flexShrink: 1, gap: space.lg },
+  column: { maxWidth: "100%", gap: space.lg },
 });

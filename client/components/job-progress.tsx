@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { space } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { toOneLine, toPercent } from "@/lib/format";
+import { previewOf, toPercent } from "@/lib/format";
 import type { SpeechJob } from "@shared/speech/speech";
 
 import { AppText } from "./app-text";
@@ -26,7 +26,7 @@ export function JobProgress({ job }: { job: SpeechJob }): ReactElement {
             {queued ? title : `${title} ${toPercent(progress)}%`}
           </AppText>
           <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {toOneLine(job.request.text)}
+            {previewOf(job.request.text)}
           </AppText>
         </View>
         <Button

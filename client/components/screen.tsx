@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target + 2 * space.md,
     paddingVertical: space.sm,
   },
-  content: { flexGrow: 1, gap: space.lg, paddingBottom: space.lg },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   aboveFooter: { paddingBottom: space.xs },
   footer: { gap: space.sm, paddingVertical: space.md, borderTopWidth: 1 },
 });

@@ -2,26 +2,19 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { brand, radius } from "@/constants/theme";
-import { ThemeProvider, useTheme } from "@/contexts/theme-context";
-
-import { AppText } from "./app-text";
 
 const SIZE = 40;
+/** The shortest that each bar is, in points. The middle ones are taller, to fit the circle. */
+const BAR_BASES = [4, 8, 8, 4];
 
-/** The voice's initial, gold on navy. */
+/** An emblem of gold bars on navy. The name sets their heights, so voices are told apart. */
 export function VoiceAvatar({ name }: { name: string }): ReactElement {
-  const { scheme } = useTheme();
-  const [initial] = name.toUpperCase();
+  const hash = [...name].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 65_521, 0);
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, { backgroundColor: scheme === "dark" ? brand.navy : brand.navyLight }]}
-    >
-      <ThemeProvider appearance="dark">
-        <AppText variant="subheading" color="accent" maxScale={1}>
-          {initial}
-        </AppText>
-      </ThemeProvider>
+    <View style={styles.disc}>
+      {BAR_BASES.map((base, bar) => (
+        <View key={bar} style={[styles.bar, { height: base + 4 * ((hash >> (2 * bar)) % 4) }]} />
+      ))}
     </View>
   );
 }
@@ -30,8 +23,12 @@ const styles = StyleSheet.create({
   disc: {
     width: SIZE,
     height: SIZE,
-    borderRadius: radius.pill,
+    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
+    gap: 3,
+    borderRadius: radius.pill,
+    backgroundColor: brand.navy,
   },
+  bar: { width: 3, borderRadius: radius.pill, backgroundColor: brand.gold[0] },
 });

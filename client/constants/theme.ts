@@ -97,8 +97,6 @@ export const sizes = {
   button: 56,
   playDisc: 72,
   dialog: 340,
-  /** The widest that a single column of text and controls grows. */
-  column: 560,
   /** The widest that a whole page grows. */
   page: 1080,
   /** From this window width the tabs become a sidebar. */

@@ -41,7 +41,9 @@ export function formatDateTime(iso: string): string {
   return new Date(iso).toLocaleString(undefined, { dateStyle: "medium", timeStyle: "short" });
 }
 
-/** For a preview, which would otherwise end at the first line break. */
-export function toOneLine(text: string): string {
-  return text.trim().replace(/\s+/g, " ");
+const PREVIEW_LENGTH = 120;
+
+/** The start of a text on one line, short enough for a screen reader to say. */
+export function previewOf(text: string): string {
+  return [...text.trim().replace(/\s+/g, " ")].slice(0, PREVIEW_LENGTH).join("");
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
+import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { Screen } from "@/components/screen";
-import { describeError } from "@shared/errors";
 
 interface RecoveryScreenProps {
   title: string;
@@ -19,9 +19,12 @@ export function RecoveryScreen({ title, error, onRetry }: RecoveryScreenProps): 
         icon="alert-triangle"
         tone="error"
         title={title}
-        message={describeError(error, "If it happens again, close the app and open it anew.")}
+        message="If it keeps happening, close the app and open it again."
       >
         <Button title="Try again" icon="refresh-cw" onPress={onRetry} />
+        <AppText variant="caption" color="secondary" centered selectable>
+          {error instanceof Error ? error.message : String(error)}
+        </AppText>
       </EmptyState>
     </Screen>
   );

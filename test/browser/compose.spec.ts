@@ -75,13 +75,13 @@ test("the counter counts characters, and a paste past the limit is kept whole", 
 });
 
 test("the last voice and seed survive a restart", async ({ readyApp, page }) => {
-  await readyApp.button("Voice: Linnet").click();
+  await readyApp.button(/^Voice: Linnet/).click();
   await expect(page.getByRole("radio", { name: /^Linnet/ })).toBeChecked();
   await page.getByRole("radio", { name: /^Heron/ }).click();
   await seed(readyApp).fill("4294967295");
 
   await page.reload();
-  await expect(readyApp.button("Voice: Heron")).toBeVisible();
+  await expect(readyApp.button(/^Voice: Heron/)).toBeVisible();
   await expect(seed(readyApp)).toHaveValue("4294967295");
   await generate(readyApp, "Hello world");
   await expect(page.getByTestId("result-voice")).toHaveText("Heron");
@@ -150,7 +150,7 @@ test.describe("while a job runs", () => {
     await expect(page.getByTestId("result-screen")).toHaveCount(0);
 
     await readyApp.button("Back").click();
-    await readyApp.button("Your speech is ready").click();
+    await readyApp.button(/^Your speech is ready/).click();
     await expect(page.getByTestId("result-text")).toHaveText(PARAGRAPHS);
   });
 

@@ -33,24 +33,25 @@ export function DeliveryCard(props: DeliveryCardProps): ReactElement {
     attempt("The seed could not be saved", () => seed.type(typed));
   }
 
+  const detail = describeVoice(voice);
   const part = [styles.part, sideBySide && styles.half];
   return (
     <Card style={sideBySide && styles.sideBySide}>
-      <AppPressable
-        label={`Voice: ${voice.name}`}
-        accessibilityHint="Opens the list of voices"
-        onPress={onPickVoice}
-        style={part}
-        testID="voice-picker"
-      >
-        <AppText variant="overline" color="secondary">
+      <View style={part}>
+        <AppText variant="overline" color="secondary" aria-hidden>
           Voice
         </AppText>
-        <View style={styles.voice}>
-          <VoiceSummary name={voice.name} detail={describeVoice(voice)} />
+        <AppPressable
+          label={`Voice: ${voice.name}, ${detail}`}
+          accessibilityHint="Opens the list of voices"
+          onPress={onPickVoice}
+          style={styles.voice}
+          testID="voice-picker"
+        >
+          <VoiceSummary name={voice.name} detail={detail} />
           <Icon name="chevron-right" color="secondary" />
-        </View>
-      </AppPressable>
+        </AppPressable>
+      </View>
       {!sideBySide && <Divider />}
       <View style={part}>
         <SeedField

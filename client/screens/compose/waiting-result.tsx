@@ -7,7 +7,7 @@ import { Icon } from "@/components/icon";
 import { radius, space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { toOneLine } from "@/lib/format";
+import { previewOf } from "@/lib/format";
 
 const TITLE = "Your speech is ready";
 
@@ -19,10 +19,11 @@ interface WaitingResultProps {
 /** Leads to a result that finished while the user was on another screen. */
 export function WaitingResult({ text, onOpen }: WaitingResultProps): ReactElement {
   const { colors } = useTheme();
+  const preview = previewOf(text);
   useAnnouncement(TITLE);
   return (
     <AppPressable
-      label={TITLE}
+      label={`${TITLE}: ${preview}`}
       accessibilityHint="Opens the result"
       onPress={onOpen}
       style={[styles.row, { backgroundColor: colors.goodTint }]}
@@ -32,7 +33,7 @@ export function WaitingResult({ text, onOpen }: WaitingResultProps): ReactElemen
       <View style={styles.words}>
         <AppText variant="control">{TITLE}</AppText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {toOneLine(text)}
+          {preview}
         </AppText>
       </View>
       <Icon name="chevron-right" color="good" />

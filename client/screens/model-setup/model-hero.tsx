@@ -21,8 +21,10 @@ const STATE_NAMES: Record<ModelState, string> = {
   failed: "Download failed",
 };
 
-/** The ring's share of the window's height, so that a small phone keeps the figures in view. */
-const RING_SHARE = { phone: 0.18, wide: 0.26 };
+/** The ring follows the window's height, so that a small phone keeps the figures in view. */
+function ringSizeFor(windowHeight: number): number {
+  return Math.min(240, Math.max(96, (windowHeight - 360) * 0.38));
+}
 
 function figuresOf(status: ModelStatus, fraction: number): Figure[] {
   const { state, doneBytes, bytesPerSecond } = status;
@@ -42,15 +44,15 @@ function figuresOf(status: ModelStatus, fraction: number): Figure[] {
 export function ModelHero({ status }: { status: ModelStatus }): ReactElement {
   const { state, doneBytes, totalBytes, freeBytes, verifyProgress } = status;
   const wide = useWideWindow();
-  const ringSize = useWindowDimensions().height * RING_SHARE[wide ? "wide" : "phone"];
-  const fraction = verifyProgress ?? doneBytes / totalBytes;
+  const ringSize = ringSizeFor(useWindowDimensions().height);
+  const downloaded = doneBytes / totalBytes;
   const free = freeBytes === null ? "" : ` · ${formatBytes(freeBytes)} free`;
   useAnnouncement(STATE_NAMES[state]);
 
   return (
     <NavyCard style={[styles.hero, wide && styles.wideHero]}>
       <View style={styles.centre}>
-        <ProgressRing label="Speech model" fraction={fraction} size={ringSize}>
+        <ProgressRing label="Speech model" fraction={downloaded} size={ringSize}>
           <Mark size={ringSize * 0.62} />
         </ProgressRing>
         <View>
@@ -58,7 +60,7 @@ export function ModelHero({ status }: { status: ModelStatus }): ReactElement {
             Hushwren
           </AppText>
           <AppText variant="small" color="secondary" centered>
-            Text to speech, in English only
+            Speaks English only
           </AppText>
         </View>
         <View>
@@ -71,7 +73,7 @@ export function ModelHero({ status }: { status: ModelStatus }): ReactElement {
         </View>
       </View>
       {state !== "absent" && state !== "failed" && (
-        <FigureStrip even figures={figuresOf(status, fraction)} />
+        <FigureStrip even figures={figuresOf(status, verifyProgress ?? downloaded)} />
       )}
     </NavyCard>
   );

@@ -23,7 +23,7 @@ interface PlayerCardProps {
 }
 
 export function PlayerCard({ generation, autoPlay }: PlayerCardProps): ReactElement {
-  const { id, peaks, durationMs, rtf, seed } = generation;
+  const { id, peaks, durationMs, synthMs, rtf, seed } = generation;
   const player = usePlayer();
   const { error } = usePlayback(id);
   const played = usePlayedShare(generation);
@@ -46,7 +46,11 @@ export function PlayerCard({ generation, autoPlay }: PlayerCardProps): ReactElem
       <FigureStrip
         figures={[
           { label: "Duration", value: formatDuration(durationMs), testID: "result-duration" },
-          { label: "Speed", value: `RTF ${formatRtf(rtf)}`, testID: "result-rtf" },
+          {
+            label: `Made in ${formatDuration(synthMs)}`,
+            value: `RTF ${formatRtf(rtf)}`,
+            testID: "result-rtf",
+          },
           { label: "Seed", value: String(seed), testID: "result-seed" },
         ]}
       />

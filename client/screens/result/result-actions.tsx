@@ -35,11 +35,11 @@ export function ResultActions(props: ResultActionsProps): ReactElement {
 
   function handleRegenerate(seed: number): void {
     sharing.clearError();
-    starting.attempt("The speech could not be started", async () => {
-      start(seed);
-      // Compose goes on with it, so that a delivery found here is not lost.
-      await studio.settings.update({ lastSeed: seed });
-    });
+    // Compose goes on with this seed, so that a delivery found here is not lost.
+    starting.attempt("The seed could not be saved", () =>
+      studio.settings.update({ lastSeed: seed }),
+    );
+    starting.attempt("The speech could not be started", () => start(seed));
   }
 
   const pill = { variant: "secondary", compact: true, style: styles.pill } as const;
