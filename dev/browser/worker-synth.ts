@@ -1,4 +1,4 @@
-import { proxy } from "comlink";
+import { proxy, transfer } from "comlink";
 
 import type { Synth } from "@shared/speech/synth";
 
@@ -10,6 +10,11 @@ export async function startWorkerSynth(): Promise<Synth> {
   return {
     synthesize: (chunks, voice, seed, onProgress) =>
       engine.synthesize(chunks, voice, seed, proxy(onProgress)),
+    clone(recording, passage, onProgress) {
+      // Handed over, not copied: the worker then holds the only copy, and wipes it.
+      const { buffer } = recording.samples;
+      return engine.clone(transfer(recording, [buffer]), passage, proxy(onProgress));
+    },
     cancel: () => void engine.cancel(),
     release: () => engine.release(),
     suspend: () => engine.suspend(),

@@ -31,6 +31,19 @@ export interface Speech {
 
 export type ProgressListener = (done: number, total: number) => void;
 
+/** Mono audio from a microphone, within -1 to 1. It is only ever held in memory. */
+export interface Recording {
+  samples: Float32Array;
+  sampleRate: number;
+}
+
+export interface CloneProgress {
+  /** From 0 to 1. */
+  progress: number;
+  /** A usable fingerprint of the voice as fitted so far, once there is one. */
+  draft: Uint8Array | null;
+}
+
 /** The speech engine. It loads on first use and does one job at a time. */
 export interface Synth {
   /** Equal chunks, voice and seed give equal samples. Progress counts chunks. */
@@ -40,6 +53,15 @@ export interface Synth {
     seed: number,
     onProgress: ProgressListener,
   ): Promise<Speech>;
+  /**
+   * Removes the noise from a recording of someone reading `passage`, and fits a fingerprint to it.
+   * Equal recordings give equal fingerprints. The samples are zeroed by the time that it settles.
+   */
+  clone(
+    recording: Recording,
+    passage: TextChunk[],
+    onProgress: (progress: CloneProgress) => void,
+  ): Promise<Uint8Array>;
   /** Makes the running job reject, as soon as the run in flight returns. */
   cancel(): void;
   /** Frees the model once the run in flight returns. The next run loads it again. */
