@@ -1,11 +1,14 @@
 import { SAMPLE_RATE } from "@shared/speech/synth";
 import type { ChunkTiming, Synth, TextChunk, VoiceSource } from "@shared/speech/synth";
+import { encodeFingerprint, SOUND_CLASSES, TONE_BANDS } from "@shared/voices/fingerprint";
 
 const MS_PER_CHARACTER = 60;
 const SHORTEST_CHUNK_MS = 500;
+/** Each takes as long as a chunk. There is a draft from the second on. */
+const CLONE_STEPS = 5;
 
 export interface SineSynth extends Synth {
-  /** Chunks made so far, over all jobs: the proof that a cancelled job does no more work. */
+  /** Chunks and steps of cloning made so far, over all jobs: the proof that a cancelled job does no more work. */
   readonly chunksMade: number;
   /** Whether a real engine would be holding the model. */
   readonly loaded: boolean;
@@ -37,6 +40,19 @@ function tone(chunk: TextChunk, voice: VoiceSource, seed: number): Float32Array 
   return samples;
 }
 
+/** A well-formed fingerprint. Each 32-bit `variant` gives another. */
+export function sineFingerprint(variant: number): Uint8Array {
+  return encodeFingerprint({
+    pitch: Float32Array.of(100 + ((variant >>> 0) % 150)),
+    pitchRange: Float32Array.of(1),
+    speed: Float32Array.of(1),
+    prosody: new Float32Array(54).fill(1, 0, 1),
+    timbre: new Float32Array(1792).map((_, index) => (((variant >>> (index % 32)) & 1) - 0.5) / 16),
+    norm: new Float32Array(32).fill(1),
+    tone: new Float32Array(SOUND_CLASSES * TONE_BANDS),
+  });
+}
+
 /** Equal chunks, voice and seed give equal samples. It runs in Node and in the browser. */
 export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
   let chunksMade = 0;
@@ -52,14 +68,24 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
     loaded = false;
   }
 
-  async function makeChunk(make: () => Float32Array): Promise<Float32Array> {
+  async function runStep(): Promise<void> {
     while (suspended && !cancelled) await new Promise<void>((resolve) => (wake = resolve));
     if (cancelled) throw new Error("Cancelled");
     loaded = true;
     await (runInFlight = new Promise((resolve) => setTimeout(resolve, chunkDelayMs)));
     if (cancelled) throw new Error("Cancelled");
     chunksMade++;
-    return make();
+  }
+
+  async function runJob<Result>(job: () => Promise<Result>): Promise<Result> {
+    if (busy) throw new Error("The engine does one job at a time.");
+    busy = true;
+    cancelled = false;
+    try {
+      return await job();
+    } finally {
+      busy = false;
+    }
   }
 
   return {
@@ -70,14 +96,12 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
       return loaded;
     },
 
-    async synthesize(chunks, voice, seed, onProgress) {
-      if (busy) throw new Error("The engine does one job at a time.");
-      busy = true;
-      cancelled = false;
-      try {
+    synthesize: (chunks, voice, seed, onProgress) =>
+      runJob(async () => {
         const parts: Float32Array[] = [];
         for (const chunk of chunks) {
-          parts.push(await makeChunk(() => tone(chunk, voice, seed)));
+          await runStep();
+          parts.push(tone(chunk, voice, seed));
           onProgress(parts.length, chunks.length);
         }
 
@@ -90,10 +114,18 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
           return { startMs: toMs(offset - part.length), endMs: toMs(offset) };
         });
         return { samples, timings, synthMs: chunks.length * Math.max(chunkDelayMs, 10) };
-      } finally {
-        busy = false;
-      }
-    },
+      }),
+
+    clone: ({ samples }, _passage, onProgress) =>
+      runJob(async () => {
+        const heard = hash(new Int32Array(samples.buffer, samples.byteOffset, samples.length));
+        for (let step = 1; step <= CLONE_STEPS; step++) {
+          await runStep();
+          const draft = step > 1 ? sineFingerprint(heard + step) : null;
+          onProgress({ progress: step / CLONE_STEPS, draft });
+        }
+        return sineFingerprint(heard);
+      }).finally(() => samples.fill(0)),
 
     cancel() {
       cancelled = true;
