@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 
 import { radius, sizes, space, type Tone } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
@@ -11,8 +9,9 @@ import { Button } from "./button";
 import { Card } from "./card";
 import type { IconName } from "./icon";
 import { IconDisc } from "./icon-disc";
+import { Overlay } from "./overlay";
 
-interface DialogProps {
+export interface DialogProps {
   icon: IconName;
   /** With "error" the confirming button is destructive. */
   tone?: Tone;
@@ -43,78 +42,51 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const margins = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? "none" : "fade"}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onClose}
-      aria-label={title}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
-      >
-        <ScrollView
-          contentContainerStyle={[styles.centre, margins]}
-          keyboardShouldPersistTaps="handled"
-        >
-          <Card style={styles.dialog} onAccessibilityEscape={onClose} testID={testID}>
-            <View style={styles.top}>
-              <IconDisc icon={icon} tone={tone} size={56} />
-              <AppText variant="heading" role="heading" centered>
-                {title}
-              </AppText>
-            </View>
-            {subject ? (
-              <View style={[styles.subject, { backgroundColor: colors.well }]}>
-                <AppText variant="control" centered numberOfLines={3}>
-                  {subject}
-                </AppText>
-              </View>
-            ) : null}
-            {message ? (
-              <AppText variant="small" color="secondary" centered>
-                {message}
-              </AppText>
-            ) : null}
-            {children}
-            <View style={styles.buttons}>
-              <Button
-                title={closeTitle}
-                variant="secondary"
-                compact
-                onPress={onClose}
-                style={styles.button}
-              />
-              {confirm && (
-                <Button
-                  {...confirm}
-                  variant={tone === "error" ? "destructive" : "primary"}
-                  compact
-                  style={styles.button}
-                />
-              )}
-            </View>
-          </Card>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <Card style={styles.dialog} onAccessibilityEscape={onClose} testID={testID}>
+        <View style={styles.top}>
+          <IconDisc icon={icon} tone={tone} size={56} />
+          <AppText variant="heading" role="heading" centered>
+            {title}
+          </AppText>
+        </View>
+        {subject ? (
+          <View style={[styles.subject, { backgroundColor: colors.well }]}>
+            <AppText variant="control" centered numberOfLines={3}>
+              {subject}
+            </AppText>
+          </View>
+        ) : null}
+        {message ? (
+          <AppText variant="small" color="secondary" centered>
+            {message}
+          </AppText>
+        ) : null}
+        {children}
+        <View style={styles.buttons}>
+          <Button
+            title={closeTitle}
+            variant="secondary"
+            compact
+            onPress={onClose}
+            style={styles.button}
+          />
+          {confirm && (
+            <Button
+              {...confirm}
+              variant={tone === "error" ? "destructive" : "primary"}
+              compact
+              style={styles.button}
+            />
+          )}
+        </View>
+      </Card>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1 },
-  centre: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: space.lg,
-  },
   dialog: {
     width: "100%",
     maxWidth: sizes.dialog,

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  type ModalProps,
+} from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { space } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
+
+interface OverlayProps extends Pick<ModalProps, "visible" | "onDismiss"> {
+  /** What a screen reader calls it. */
+  label: string;
+  /** At the foot of the window, in reach of a thumb, in place of the middle. */
+  low?: boolean;
+  /** Android's back button, or the Escape key. */
+  onClose: () => void;
+  /** Not for a form, where a stray tap would lose what was typed. */
+  closesOnScrim?: boolean;
+  children: ReactNode;
+}
+
+/** Dims the screen under a dialog or a menu, and keeps that clear of the edges and the keyboard. */
+export function Overlay(props: OverlayProps): ReactElement {
+  const { label, low, onClose, closesOnScrim, children, ...modal } = props;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const margins = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
+  return (
+    <Modal
+      {...modal}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? "none" : "fade"}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onRequestClose={onClose}
+      aria-label={label}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
+        <ScrollView
+          contentContainerStyle={[styles.content, low && styles.low, margins]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {closesOnScrim && (
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.lg,
+  },
+  low: { justifyContent: "flex-end" },
+});
