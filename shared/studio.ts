@@ -1,5 +1,7 @@
 import type { History } from "./history/history";
 import { openHistory } from "./history/open-history";
+import { createLab } from "./lab/create-lab";
+import type { Lab } from "./lab/lab";
 import { MODEL_FOLDER } from "./model/manifest";
 import type { Model } from "./model/model";
 import { openModel } from "./model/open-model";
@@ -30,6 +32,7 @@ export interface Studio {
   speech: SpeechService;
   /** For engine work other than `speech.generate`, such as cloning. */
   queue: JobQueue;
+  lab: Lab;
   history: History;
   voices: Voices;
   settings: SettingsService;
@@ -48,11 +51,13 @@ export async function openStudio(given: Platform): Promise<Studio> {
   const queue = createJobQueue(platform);
   const voices = await openVoices(platform, settings, queue);
   const model = await openModel(platform, queue.stopAll);
+  const speech = createSpeechService(platform, { queue, model, voices, history });
 
   return {
     model,
-    speech: createSpeechService(platform, { queue, model, voices, history }),
+    speech,
     queue,
+    lab: createLab(speech, voices),
     history,
     voices,
     settings,

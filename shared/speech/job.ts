@@ -11,6 +11,12 @@ export type JobStatus<Result> = { progress: number } & (
   { state: "queued" | "running" } | JobOutcome<Result>
 );
 
+export type JobState = JobStatus<unknown>["state"];
+
+export function isUnfinished({ state }: { state: JobState }): boolean {
+  return state === "queued" || state === "running";
+}
+
 export interface Job<Result> {
   store: ReadonlyStore<JobStatus<Result>>;
   /** Never rejects. */

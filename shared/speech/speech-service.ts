@@ -8,7 +8,7 @@ import type { Platform } from "../platform";
 import { planChunks } from "../text/chunking";
 import type { VoicesService } from "../voices/open-voices";
 import { throwIfAborted } from "../waiting";
-import type { JobQueue, TaskContext } from "./job";
+import { isUnfinished, type JobQueue, type TaskContext } from "./job";
 import { measurePeaks } from "./peaks";
 import { realTimeFactor } from "./rtf";
 import { isSeed, SEED_RANGE_MESSAGE } from "./seed";
@@ -24,9 +24,6 @@ interface Services {
 
 const isSameRequest = (a: SpeechRequest, b: SpeechRequest): boolean =>
   a.text === b.text && a.voiceId === b.voiceId && a.seed === b.seed && a.source === b.source;
-
-const isUnfinished = ({ store }: SpeechJob): boolean =>
-  ["queued", "running"].includes(store.getState().state);
 
 export function createSpeechService(
   platform: Pick<Platform, "synth" | "audioEncoder" | "newId">,
@@ -92,8 +89,9 @@ export function createSpeechService(
         }),
       };
       store.setState(({ jobs }) => ({ jobs: [...jobs, job] }));
-      job.store.subscribe(() => {
-        if (!isUnfinished(job)) store.setState(({ jobs }) => ({ jobs: jobs.filter(isUnfinished) }));
+      job.store.subscribe((status) => {
+        if (isUnfinished(status)) return;
+        store.setState(({ jobs }) => ({ jobs: jobs.filter((other) => other !== job) }));
       });
       return job;
     },
