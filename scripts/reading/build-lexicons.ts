@@ -1,5 +1,5 @@
 // Usage: npx tsx scripts/reading/build-lexicons.ts <data folder>
-import { toBritish } from "@modules/speech-engine/reading/british";
+
 import { capitalised, ENTRY_END, KEY_END } from "@modules/speech-engine/reading/lexicon";
 import { toTokens } from "@modules/speech-engine/reading/notation";
 import { inflect } from "@modules/speech-engine/reading/suffixes";
@@ -8,6 +8,10 @@ import { dataFolder, readTable, writeAsset } from "./files";
 import { type GoldEntry, readCmudict, readGold, usualForm } from "./sources";
 
 type Entries = Map<string, string>;
+
+/** Without the details on which the two sources differ. */
+const sounds = (phonemes = ""): string =>
+  phonemes.replace(/[ᵻɪ]/g, "ə").replace(/ɾ/g, "t").replace(/ˌ/g, "");
 
 function toEntry(gold: GoldEntry): string {
   if (gold === null || typeof gold === "string") return gold ?? "";
@@ -32,8 +36,6 @@ function addCmudict(entries: Entries): void {
   const gold = new Map(
     [...entries].filter(([, entry]) => entry).map(([word, entry]) => [word.toLowerCase(), entry]),
   );
-  const sounds = (phonemes = ""): string =>
-    phonemes.replace(/[ᵻɪ]/g, "ə").replace(/ɾ/g, "t").replace(/ˌ/g, "");
   for (const [word, phonemes] of cmudict) {
     if ([word, capitalised(word)].some((spelling) => entries.has(spelling))) continue;
     // With no vowel it is an abbreviation, which CMUdict expands by guesswork.
@@ -48,7 +50,9 @@ function addCmudict(entries: Entries): void {
 
 function addCorrections(entries: Entries, accent: Accent): void {
   for (const [word, us, gb] of readTable(__dirname, "corrections.tsv")) {
-    entries.set(word, us === "-" ? "" : accent === "us" ? us : (gb ?? toBritish(us, word)));
+    const phonemes = accent === "us" ? us : gb;
+    if (us === "-") entries.set(word, "");
+    else if (phonemes !== undefined) entries.set(word, phonemes);
   }
 }
 
@@ -62,9 +66,23 @@ function pack(entries: Entries): Uint8Array {
   );
 }
 
-for (const accent of ["us", "gb"] as const) {
-  const entries = goldEntries(accent);
-  if (accent === "us") addCmudict(entries);
-  addCorrections(entries, accent);
-  writeAsset(`lexicon-${accent}`, pack(entries));
+/** Else "tomatoes", which only the American lexicon lists, would be borrowed with its vowel. */
+function addBritishInflections(british: Entries, american: Entries): void {
+  const stems = new Map(british);
+  const inflected = (word: string, entries: Entries, accent: Accent): string | undefined =>
+    inflect(word.toLowerCase(), accent, (stem) => entries.get(stem)?.split(",")[0]);
+  for (const [word, phonemes] of american) {
+    if (stems.has(word) || stems.has(word.toLowerCase())) continue;
+    const own =
+      sounds(inflected(word, american, "us")) === sounds(phonemes) && inflected(word, stems, "gb");
+    if (own) british.set(word, own);
+  }
 }
+
+const [american, british] = [goldEntries("us"), goldEntries("gb")];
+addCmudict(american);
+addBritishInflections(british, american);
+addCorrections(american, "us");
+addCorrections(british, "gb");
+writeAsset("lexicon-us", pack(american));
+writeAsset("lexicon-gb", pack(british));

@@ -7,7 +7,7 @@ export interface Example {
 
 const ROUNDS = 150;
 const LEARNING_RATE = 0.3;
-const L2_PENALTY = Number(process.env.L ?? 0.15);
+const L2_PENALTY = 0.15;
 
 /** Multinomial logistic regression by AdaGrad on the whole set, so no order or seed matters. */
 export function fitWeights(examples: Example[]): Map<number, number> {

@@ -1,5 +1,6 @@
 import { toBritish } from "@modules/speech-engine/reading/british";
 import type { Sense, SenseTable } from "@modules/speech-engine/reading/heteronyms";
+import { wordSet } from "@shared/text/word-lists";
 import { readTable } from "./files";
 import { type GoldEntry, readGold } from "./sources";
 
@@ -7,6 +8,13 @@ export interface LabelledSense extends Sense {
   /** As the training sentences name it. */
   id: string;
 }
+
+/** The verb senses whose names do not say so. */
+const OTHER_VERBS = wordSet(`affect compress correlate_nou-vrb intrigue_nou-vrb isolate lead_nou-vrb
+  read_present sow transform`);
+/** Gold gives these a second sense that is too rare to risk, or that is no matter of noun and verb. */
+const ONE_SENSE = wordSet(`absent allied certificate closer concert conjunct consist covert crooked
+  dogged downhill essay jagged legitimate overhead overweight ragged undertaking upsetting uptown`);
 
 const forms = (entry: GoldEntry | undefined): [string, string | null][] =>
   typeof entry === "string" ? [["DEFAULT", entry]] : Object.entries(entry ?? {});
@@ -31,33 +39,31 @@ export function readLabelledSenses(folder: string): Map<string, LabelledSense[]>
 
   const senses = new Map<string, LabelledSense[]>();
   for (const [id, [word, american, given]] of rows) {
-    const others = [...rows].filter(([other, [spelling]]) => spelling === word && other !== id);
-    // A sense with no part of speech in its name is the verb if the other is the plain noun.
-    const isVerb =
-      /_vrb$|_present$/.test(id) ||
-      (/^[a-z]+(?:_nou-vrb)?$/.test(id) && VERBS.test(word) && others.length > 0);
+    const isVerb = id.endsWith("_vrb") || OTHER_VERBS.has(id);
     const sense = { id, isVerb, us: american, gb: given ?? british(word, american) };
     senses.set(word, [...(senses.get(word) ?? []), sense]);
   }
   return senses;
 }
 
-const VERBS = /^(?:affect|compress|correlate|intrigue|isolate|lead|sow|transform)$/;
-
 /** Gold's other pairs of noun and verb. They have no sentences, so grammar alone decides. */
 export function readGoldSenses(folder: string): SenseTable {
-  const gb = readGold(folder, "gb");
+  const [us, gb] = [readGold(folder, "us"), readGold(folder, "gb")];
+  const labelled = readLabelledSenses(folder);
   const table: SenseTable = {};
-  for (const [word, entry] of readGold(folder, "us")) {
+  for (const [word, entry] of us) {
     if (typeof entry !== "object" || entry === null || !/^[a-z]+$/.test(word)) continue;
+    const stem = word.replace(/s$/, "");
+    if (labelled.has(word) || labelled.has(stem) || ONE_SENSE.has(word) || ONE_SENSE.has(stem))
+      continue;
     const other = entry.VERB ? "VERB" : "NOUN";
     if (!entry.DEFAULT || !entry[other]) continue;
     table[word] = ["DEFAULT", other].map((tag) => {
-      const us = entry[tag] as string;
+      const american = entry[tag] as string;
       return {
         isVerb: (tag === "DEFAULT") === (other === "NOUN"),
-        us,
-        gb: forms(gb.get(word)).find(([name]) => name === tag)?.[1] ?? toBritish(us, word),
+        us: american,
+        gb: forms(gb.get(word)).find(([name]) => name === tag)?.[1] ?? toBritish(american, word),
       };
     });
   }

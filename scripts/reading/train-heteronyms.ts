@@ -8,8 +8,11 @@ import { readGoldSenses, readLabelledSenses } from "./senses";
 
 /** Wikipedia has few orders, questions or first persons, so each of our sentences counts for more. */
 const EVERYDAY_WEIGHT = 3;
-/** Weights are stored as bytes, in these steps. Smaller weights than one step are dropped. */
+/** Weights are stored as bytes, in these steps. Those of one step or none are dropped. */
 const STEPS_PER_UNIT = 24;
+
+/** A word with no sentences keeps its usual sense unless the grammar outweighs this. */
+const UNLABELLED_HANDICAP = 1.5;
 
 const folder = dataFolder();
 const senses = readLabelledSenses(folder);
@@ -39,11 +42,16 @@ const examples = [wikipedia, everyday].flatMap((sentences) =>
   }),
 );
 
-const weights = [...fitWeights(examples)]
-  .map(([key, weight]) => [key, Math.max(-127, Math.min(127, Math.round(weight * STEPS_PER_UNIT)))])
-  .filter(([, steps]) => steps !== 0)
-  .sort(([a], [b]) => a - b);
+const fitted = fitWeights(examples);
 const table = readGoldSenses(folder);
+for (const [word, list] of Object.entries(table)) {
+  const [, [bias]] = weightKeys(word, list, { grammar: ["bias"], topic: [] });
+  fitted.set(bias, -UNLABELLED_HANDICAP);
+}
+const weights = [...fitted]
+  .map(([key, weight]) => [key, Math.max(-127, Math.min(127, Math.round(weight * STEPS_PER_UNIT)))])
+  .filter(([, steps]) => Math.abs(steps) > 1)
+  .sort(([a], [b]) => a - b);
 for (const [word, list] of senses)
   table[word] = list.map(({ isVerb, us, gb }) => ({ isVerb, us, gb }));
 

@@ -8,7 +8,7 @@ import { readCmudict, readGold, usualForm } from "./sources";
 
 const ORDER = 7;
 /** Nats. It sets the asset's size. */
-const LEAST_GAIN = Number(process.env.G ?? 1);
+const LEAST_GAIN = 2;
 /** A rarer pairing of letter and sound is an abbreviation or a slip, and its words are left out. */
 const LEAST_USES = 8;
 

@@ -18,7 +18,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/℉/g, "°F"],
   // Emoji, with their skin tones and flags, are silent. © and the arrows are words.
   [/(?![©↔])[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}]/gu, " "],
-  [/(?<=^|\s)(?:[:;]-?[()DP]|<3|\^_?\^)(?=$|[\s.,!?])/g, " "],
+
   [/(?!\n)[\s\p{Cc}\p{Cs}\p{Co}\ufffc\ufffd]/gu, " "],
   [/ {2,}/g, " "],
   [/ (?=[,;:!?.](?:$|\s))(?<![.] )(?!\. \.)/g, ""],

@@ -15,7 +15,7 @@ export const TITLES = wordSet(`
 
 /** Abbreviations only when a number follows: "No. 5", but "No. We left." */
 export const NUMBER_LABELS = wordSet(`
-  no nos n° p pp pg fig figs vol vols ch chap sec art para eq ext tel ref apt ste rm est ca c ver
+  no nos n° p pp pg fig figs vol vols ch chap sec para eq ext tel ref apt ste rm est ca c ver
   jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thur thurs fri sat sun`);
 
 /** Abbreviations that may or may not end a sentence. */

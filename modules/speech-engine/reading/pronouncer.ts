@@ -6,7 +6,6 @@ import { capitalised, type Lexicon } from "./lexicon";
 import { VOWELS } from "./notation";
 import type { SpellingModel } from "./spelling-model";
 import { addS, inflect } from "./suffixes";
-import { CAMEL_JOIN } from "./words";
 
 export interface Said {
   /** The word as it is said: "U S B" for one that is spelled. */
@@ -30,6 +29,10 @@ const SPELLED =
   NYC OTP PTO RIP ROI SAT SUV UAE UFO USA WHO ACLU NCAA UCLA USDA IEEE`);
 /** Letters. No word is longer, and the search for a pronunciation should stay short. */
 const LONGEST_GUESS = 24;
+const LONGEST_ACRONYM = 6;
+const DRAWN_OUT = /([a-z])\1{2,}/i;
+/** The joins in "iPhone", "PowerPoint" and "XMLParser", but not in "McKay" or "CDs". */
+const CAMEL_JOIN = /(?<=[a-z])(?<!^Ma?c)(?=[A-Z])|(?<=[A-Z])(?=[A-Z][a-z]{2})/;
 const HAS_VOWEL = new RegExp(`[${VOWELS}]`);
 /** Syllables that an English speaker could attempt, which tells UNESCO from HSBC. */
 const PRONOUNCEABLE =
@@ -45,28 +48,15 @@ export class Pronouncer {
 
   say(word: string, setting: Setting): Said {
     const acronym = /^([A-Z]{2,}|[Ⓐ-Ⓩ]+|[A-Za-z](?='s$))('?s)?$/.exec(word);
-    if (acronym && this.isSpelled(acronym[1], setting)) {
+    if (acronym && this.isSpelled(acronym[1], setting.isShouted)) {
       const { text, phonemes } = this.spell(unmark(acronym[1]));
       const ending = acronym[2] ?? "";
       return { text: text + ending, phonemes: ending ? addS(phonemes, this.accent) : phonemes };
     }
     if (word.length === 1) return this.spell(word);
-    const phonemes = this.known(word, setting);
+    const phonemes = this.known(word, setting.isBeforePause);
     if (phonemes === "") return this.spell(word);
     return phonemes === undefined ? this.unknown(word, setting) : { text: word, phonemes };
-  }
-
-  /** From the lexicon, directly or by a suffix. "" means that the word is spelled. */
-  known(word: string, { isBeforePause }: Pick<Setting, "isBeforePause">): string | undefined {
-    const forms = this.entry(word)?.split(",");
-    if (forms !== undefined) return isBeforePause ? forms[forms.length - 1] : forms[0];
-    const lower = word.toLowerCase();
-    return inflect(lower, this.accent, (stem) => {
-      const cased = /^[A-Z]/.test(word) ? capitalised(stem) : stem;
-      return lower.includes("'")
-        ? this.known(cased, { isBeforePause })
-        : this.entry(cased)?.split(",")[0];
-    });
   }
 
   /** Letters by name, with the main stress on the last. */
@@ -84,6 +74,21 @@ export class Pronouncer {
     return !SPELLED.has(word) && Boolean(find(lower) ?? inflect(lower, this.accent, find));
   }
 
+  /** From the lexicon, directly or by a suffix. "" means that the word is spelled. */
+  private known(word: string, isBeforePause = false): string | undefined {
+    const forms = this.entry(word)?.split(",");
+    if (forms !== undefined) return isBeforePause ? forms[forms.length - 1] : forms[0];
+    const lower = word.toLowerCase();
+    const fromStem = (find: Lexicon): string | undefined =>
+      inflect(lower, this.accent, (stem) => find(stem)?.split(",")[0]);
+    const anyStem: Lexicon = (stem) => {
+      const cased = /^[A-Z]/.test(word) ? capitalised(stem) : stem;
+      return lower.includes("'") ? this.known(cased) : this.entry(cased);
+    };
+    // Ordinary stems come before names, or "tomatoes" would be from a Mr Tomatoe.
+    return (lower.includes("'") ? undefined : fromStem(this.lexicon)) ?? fromStem(anyStem);
+  }
+
   private entry(word: string): string | undefined {
     const lower = word.toLowerCase();
     for (const spelling of new Set([word, lower, capitalised(word), word.toUpperCase()])) {
@@ -94,23 +99,18 @@ export class Pronouncer {
     return undefined;
   }
 
-  private isSpelled(letters: string, { isShouted }: Setting): boolean {
+  private isSpelled(letters: string, isShouted: boolean): boolean {
     if (!/^[A-Z]{2}/.test(letters)) return true;
     const lower = letters.toLowerCase();
-    const isCommonWord = Boolean(this.lexicon(lower));
-    if (
-      isShouted &&
-      isCommonWord &&
-      (letters.length > 2 || SHORT_WORDS.has(lower) || /^(?:IT|US|AM)$/.test(letters))
-    )
-      return false;
+    const isCommonWord =
+      letters.length === 2 ? SHORT_WORDS.has(lower) : Boolean(this.lexicon(lower));
+    if (isShouted && (isCommonWord || /^(?:IT|US|AM)$/.test(letters))) return false;
     if (SPELLED.has(letters)) return true;
     const entry = this.lexicon(letters);
     if (entry !== undefined) return entry === "";
-    if (letters.length === 2) return !SHORT_WORDS.has(lower);
-    if (letters.length === 3 && !isShouted) return !isCommonWord;
-    if (this.known(letters, { isBeforePause: false })) return false;
-    return letters.length <= 6 && !(letters.length > 3 && PRONOUNCEABLE.test(lower));
+    if (letters.length <= (isShouted ? 2 : 3)) return !isCommonWord;
+    if (this.known(letters) || letters.length > LONGEST_ACRONYM) return false;
+    return letters.length === 3 || !PRONOUNCEABLE.test(lower);
   }
 
   private unknown(word: string, setting: Setting): Said {
@@ -129,10 +129,13 @@ export class Pronouncer {
         phonemes: said.map(({ phonemes }) => phonemes).join(" "),
       };
     }
-    // "Sooo" and "yesss" are drawn-out words.
-    for (const kept of /([a-z])\1\1/i.test(word) ? ["$1$1", "$1"].reverse() : []) {
-      const phonemes = this.known(word.replace(/([a-z])\1{2,}/gi, kept), setting);
-      if (phonemes && !/^(.)\1*$/i.test(word)) return { text: word, phonemes };
+    // "Sooo" and "yesss" are drawn-out words, and "zzz" is not.
+    if (DRAWN_OUT.test(word) && new Set(word).size > 1) {
+      const short = ["$1$1", "$1"]
+        .map((kept) => word.replace(new RegExp(DRAWN_OUT, "gi"), kept))
+        .find((spelling) => this.isOrdinary(spelling));
+      const phonemes = short && this.known(short);
+      if (phonemes) return { text: word, phonemes };
     }
     const letters = word.toLowerCase().replace(/'/g, "");
     const guess = /[aeiouy]/.test(letters) ? this.spellingModel(letters) : "";

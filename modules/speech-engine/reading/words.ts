@@ -17,8 +17,6 @@ const RESPELLED = table(`résumé resumé: rezumay; résumés resumés: rezumays
   rosé: rozay; pâté paté: pahtay; saké: sahkay; lamé: lahmay`);
 
 const ITEM = /[Ⓐ-Ⓩ]+(?:'?s\b)?|[A-Za-z]+(?:'[A-Za-z]+)*(?:(?<=[a-z]{2}in)'(?!\w))?|[;:,.!?—…"()]/g;
-/** The joins in "iPhone", "PowerPoint" and "XMLParser", but not in "McKay" or "CDs". */
-export const CAMEL_JOIN = /(?<=[a-z])(?<!^Ma?c)(?=[A-Z])|(?<=[A-Z])(?=[A-Z][a-z]{2})/;
 
 function gapBetween(between: string, previous: Item | undefined, isWord: boolean): Item["gap"] {
   if (previous === undefined) return "";
@@ -41,9 +39,9 @@ export function toItems(text: string, accent: Accent): Item[] {
     const isWord = /^[A-Za-zⒶ-Ⓩ]/.test(written);
     const gap = gapBetween(spoken.slice(end, match.index), previous, isWord);
     end = match.index + written.length;
-    // A row of marks says no more than two of them do.
-    const isThirdMark = !isWord && items.slice(-3).filter((item) => !item.isWord).length === 3;
-    if (!isWord && (written === previous?.text || isThirdMark)) continue;
+    // A row of marks says no more than three of them do.
+    const isSurplus = !isWord && items.slice(-3).filter((item) => !item.isWord).length === 3;
+    if (!isWord && (written === previous?.text || isSurplus)) continue;
     const opens = previous === undefined || gap === " " || /[(—]/.test(previous.text);
     items.push({
       text: written === '"' ? (opens && /\S/.test(spoken[end] ?? "") ? "“" : "”") : written,

@@ -34,7 +34,8 @@ export function featuresAt(items: Item[], index: number): Features {
   const [wl1, wl2, wr1, wr2] = [left[0], left[1], right[0], right[1]].map((word = EDGE) =>
     word.toLowerCase(),
   );
-  const shape = left.length > 0 && !isShouted && /^[A-Z]/.test(text) ? "capital" : "plain";
+  const capital = left.length > 0 && !isShouted ? "capital" : "unknown";
+  const shape = /^[A-Z]/.test(text) ? capital : "lower";
   const number = text.toLowerCase().endsWith("s") && !/(?:ss|us)$/i.test(text) ? "s" : "";
   // "Will not quickly record" is "will record".
   const head =

@@ -1,5 +1,6 @@
 import { spell } from "../letters";
-import { anyOf, pattern, type Rule, table } from "./rule";
+import { capitalised } from "../lexicon";
+import { anyCase, anyOf, type Context, pattern, type Rule, table } from "./rule";
 
 /** Before a name, with or without a dot. */
 const TITLES = table(`Mr: Mister; Mrs: Missus; Ms: Miz; Mx: Mix; Dr: Doctor; Prof: Professor;
@@ -23,44 +24,66 @@ const SHORTENINGS = table(`etc: et cetera; e.g: for example; i.e: that is; vs: v
   excl: excluding; bldg: building; hwy: highway; tsp: teaspoon; tbsp: tablespoon; lbs: pounds;
   hrs: hours; mins: minutes; yrs: years; pls plz: please; thx: thanks; tmrw: tomorrow; msg: message;
   ppl: people; w/o: without; b/c: because; c/o: care of; and/or: and or; n/a: not applicable;
-  a/c: ${spell("AC")}; 24/7: twenty-four seven; 50/50: fifty-fifty; 9/11: nine eleven;
+  a/c: ${spell("AC")}; 24/7: twenty-four seven; 9/11: nine eleven;
   401k 401(k): four oh one ${spell("K")}; ph.d phd: ${spell("PhD")}`);
+
+/** After a count, in lower case. */
+const SIZES = table("lg: large; med: medium; sm: small");
+
+/** Keeps a capital, which later rules read as the start of a sentence. */
+function expand(words: Map<string, string>, written: string): string {
+  const said = words.get(written.toLowerCase()) ?? written;
+  return /^[A-Z]/.test(written) ? said[0].toUpperCase() + said.slice(1) : said;
+}
+
+function isTitle(title: string, hasDot: boolean, { before, after }: Context): boolean {
+  // "Mr and Mrs" and "the Dr. will call" need no name.
+  if (/^mrs?$/i.test(title) || (hasDot && /^dr$/i.test(title))) return true;
+  // "20 ms. Then" is a measure, and "MS Word" has no dot.
+  if (/^(?:ms|ft)$/i.test(title) && /\d ?$/.test(before)) return false;
+  return /^[A-Z]/.test(after) && (hasDot ? title !== "ft" : /^[A-Z][a-z]/.test(title));
+}
+
+/** "I said no. 5 came" and "I like art. 2 of us paint" end a sentence with a plain word. */
+const isPlainWord = (label: string, before: string): boolean =>
+  label === "art" || (label === "no" && /\b(?:said|says?|is|was|or) $/.test(before));
+
+function sayShortening([, short, dot]: string[], { after }: Context): string | undefined {
+  // In capitals, these are more often acronyms of their own.
+  if (!dot && /^(?:MSG|SR|CF|AMT|TSP|PPL|VS(?= Code))\b/.test(short + after)) return undefined;
+  // These lead into what follows, so the closing space keeps their dot from ending the sentence.
+  const leads = dot && /^(?:vs|e\.g|i\.e|cf)$/i.test(short);
+  return expand(SHORTENINGS, short) + (leads ? " " : "");
+}
 
 export const TITLE_RULES: Rule[] = [
   [
-    pattern("i")`\b(${anyOf(TITLES.keys())})(?:\. ?| )(?=[A-Z&])`,
-    ([written, title], { after }) => {
-      // Without a dot, "MS Word" and "ft Lee" are no titles, and "Mr and Mrs" needs no name.
-      const isTyped = /^[A-Z][a-z]/.test(title) || (written.includes(".") && title !== "ft");
-      const isTitle =
-        /^mrs?$/i.test(title) || (isTyped && (/^[A-Z]/.test(after) || /^dr/i.test(title)));
-      return isTitle
-        ? `${TITLES.get(title[0].toUpperCase() + title.slice(1).toLowerCase())} `
-        : undefined;
-    },
+    anyCase`\b(${anyOf(TITLES.keys())})(?:(\.) ?| )(?=[A-Z&])`,
+    ([, title, dot], context) =>
+      isTitle(title, dot !== "", context) ? `${TITLES.get(capitalised(title))} ` : undefined,
   ],
   [
-    pattern()`\b(${anyOf(DOTTED_TITLES.keys())})\. (?=[A-Z])`,
+    pattern`\b(${anyOf(DOTTED_TITLES.keys())})\. (?=[A-Z])`,
     ([, title]) => `${DOTTED_TITLES.get(title)} `,
   ],
 ];
 
 export const LABEL_RULES: Rule[] = [
   [
-    pattern("i")`(?<![\w.']|\d )(${anyOf(LABELS.keys())})\. ?(?=#?\d)`,
-    ([, label]) => `${LABELS.get(label.toLowerCase())} `,
+    anyCase`(?<![\w.'])(?!(?<=\d )(?:[pc]|min|sec)\.)(${anyOf(LABELS.keys())})\. ?(?=#?\d)`,
+    ([, label], { before }) =>
+      isPlainWord(label, before) ? undefined : `${expand(LABELS, label)} `,
   ],
-  [/\b(?:Apt|Ste|Rm|Vol|Ext)(?= #?\d)/g, ([label]) => LABELS.get(label.toLowerCase())],
+  [/\b(?:Apt|Ste|Rm|Vol|Ext)(?= #?\d)/g, ([label]) => expand(LABELS, label)],
 ];
 
 export const SHORTENING_RULES: Rule[] = [
-  [
-    pattern("i")`(?<![\w./$£€])(${anyOf(SHORTENINGS.keys())})(?![\w/])(\.?)`,
-    ([, short, dot]) =>
-      `${SHORTENINGS.get(short.toLowerCase())}${/^(?:vs|e\.g|i\.e|cf)$/i.test(short) && dot ? " " : ""}`,
-  ],
+  [anyCase`(?<![\w./$£€])(${anyOf(SHORTENINGS.keys())})(?![\w/])(\.?)`, sayShortening],
   [/(?<=& |and )[Cc]o\b\.?(?!-)|(?<=[a-z] )Co\./g, () => "Company"],
   [/(?<=[a-z] )v\.? (?=[A-Z])/g, () => "versus "],
+  [/(?<=(?:st|nd|rd|th) )fl\b\.?/gi, () => "floor"],
+  [/(?<=(?:dollars?|cents?|pounds?|pence|euros?)[ /])ea\b\.?/g, () => "each"],
+  [/(?<=\d )(?:lg|med|sm)\b\.?/g, ([size]) => SIZES.get(size.replace(".", ""))],
   [/\bet al\./g, () => "et al"],
   [/\bw\/(?= ?\w)/g, () => "with"],
 ];

@@ -1,39 +1,51 @@
 import { startsSentence } from "@shared/text/sentences";
 import type { Accent } from "@shared/voices/builtin-voices";
 import { INITIALS_RULES, LABEL_RULES, SHORTENING_RULES, TITLE_RULES } from "./abbreviations";
-import { DATE_RULES, YEAR_RULES } from "./dates";
+import { DATE_RULES, MONTH_RULES, WEEKDAY_RULES } from "./dates";
 import { INTERNET_RULES } from "./internet";
-import { MEASURE_RULES } from "./measures";
+import { MEASURE_RULES, UNIT_RULES } from "./measures";
 import { MONEY_RULES } from "./money";
 import { FRACTION_RULES, NUMBER_RULES, SIGN_RULES, VERSION_RULES } from "./numbers";
-import { PLACE_RULES } from "./places";
+import { HOUSE_NUMBER_RULES, PLACE_RULES } from "./places";
 import { ROMAN_NUMERAL_RULES } from "./roman-numerals";
 import type { Rule } from "./rule";
 import { COMPARISON_RULES, SYMBOL_RULES } from "./symbols";
 import { TELEPHONE_RULES } from "./telephone";
 import { TIME_RULES } from "./times";
+import { PERIOD_RULES, YEAR_RULES } from "./years";
 
-/** Each rule rewrites the whole text in turn, so the most particular kinds come first. */
-const RULES: Rule[] = [
-  ...INTERNET_RULES,
-  ...SIGN_RULES,
-  ...COMPARISON_RULES,
-  ...TELEPHONE_RULES,
-  ...DATE_RULES,
-  ...TIME_RULES,
-  ...MONEY_RULES,
-  ...ROMAN_NUMERAL_RULES,
-  ...LABEL_RULES,
-  ...PLACE_RULES,
-  ...TITLE_RULES,
-  ...VERSION_RULES,
-  ...MEASURE_RULES,
-  ...SHORTENING_RULES,
-  ...INITIALS_RULES,
-  ...FRACTION_RULES,
-  ...YEAR_RULES,
-  ...NUMBER_RULES,
-  ...SYMBOL_RULES,
+const DIGIT = /\d/;
+const ANYTHING = /./;
+
+/**
+ * Each rule rewrites the whole text in turn, so the most particular kinds come first. A kind is
+ * skipped when the text lacks what it needs, which spares prose the compiling of most patterns.
+ */
+const KINDS: [needs: RegExp, rules: Rule[]][] = [
+  [/[.@#:]\S/, INTERNET_RULES],
+  [ANYTHING, SIGN_RULES],
+  [DIGIT, COMPARISON_RULES],
+  [DIGIT, LABEL_RULES],
+  [DIGIT, TELEPHONE_RULES],
+  [ANYTHING, WEEKDAY_RULES],
+  [DIGIT, DATE_RULES],
+  [ANYTHING, MONTH_RULES],
+  [DIGIT, PERIOD_RULES],
+  [DIGIT, TIME_RULES],
+  [DIGIT, MONEY_RULES],
+  [/ [IVXL]/, ROMAN_NUMERAL_RULES],
+  [DIGIT, HOUSE_NUMBER_RULES],
+  [ANYTHING, PLACE_RULES],
+  [ANYTHING, TITLE_RULES],
+  [DIGIT, VERSION_RULES],
+  [DIGIT, MEASURE_RULES],
+  [ANYTHING, UNIT_RULES],
+  [ANYTHING, SHORTENING_RULES],
+  [ANYTHING, INITIALS_RULES],
+  [DIGIT, FRACTION_RULES],
+  [DIGIT, YEAR_RULES],
+  [DIGIT, NUMBER_RULES],
+  [ANYTHING, SYMBOL_RULES],
 ];
 
 /** Characters on each side that a rule may look at. */
@@ -70,5 +82,9 @@ function applyRule(text: string, [pattern, say]: Rule, accent: Accent): string {
 
 /** Rewrites plain-lettered text so that only words and punctuation are left to say. */
 export function toSpokenForm(text: string, accent: Accent): string {
-  return RULES.reduce((rewritten, rule) => applyRule(rewritten, rule, accent), text);
+  let spoken = text;
+  for (const [needs, rules] of KINDS) {
+    if (needs.test(spoken)) for (const rule of rules) spoken = applyRule(spoken, rule, accent);
+  }
+  return spoken;
 }

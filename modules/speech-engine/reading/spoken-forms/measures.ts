@@ -1,28 +1,37 @@
+import { isAdjective } from "./grammar";
 import { AMOUNT, amount, cardinal, NUMBER, SCALE, START } from "./number-words";
-import { type Context, pattern, phrase, type Rule } from "./rule";
+import { anyCase, type Context, pattern, phrase, type Rule } from "./rule";
 import { PER_UNIT, perUnit, UNIT, unitName } from "./units";
 
 const POWERS: Record<string, string> = { "²": "square", sq: "square", "³": "cubic", cu: "cubic" };
 /** After a unit's dot, this shows that the sentence goes on. */
 const GOES_ON = /^(?:[,;)]| [a-z(])/;
 
-/** "A 5 kg bag" is a five kilogram bag. */
-const isAdjective = ({ before, after }: Context): boolean =>
-  /\b(?:an?|one|each) \(?$/i.test(before) && /^\)? (?!of |per |and |or |in |to )[a-z]/i.test(after);
+/** After "2 x", a sum or an amount that is no length: "2 x 3 = 6" and "2 x 500 g", but "2 x 4". */
+const PRODUCT = /^[\d.]+ ?(?:=|(?:k?g|m?l|oz|lbs?|[mgt]b|mg)\b)/i;
+
+/** Some units are also everyday words or signs. */
+function isUnit(unit: string, gap: string, dot: string, { before, after }: Context): boolean {
+  switch (unit) {
+    // "5 in the box" has no inches.
+    case "in":
+      return !gap || (dot ? GOES_ON : /^(?: (?:x|by|wide|long|tall|thick)\b|[,)])/).test(after);
+    // "2m people" and "1.5m users" are millions.
+    case "m":
+      return gap !== "" || !/^ (?:people|[a-z]{3,}s)\b/.test(after);
+    // "B-29s" and "Boeing 747s" are plurals.
+    case "s":
+      return gap !== "" || !/[A-Z]-$|\w [A-Z][a-z]+ $/.test(before);
+    case "c":
+      return gap === " ";
+    default:
+      return true;
+  }
+}
 
 function sayMeasure(match: string[], context: Context): string | undefined {
   const [, from, number, scale, gap, area, unit, power, per, dot] = match;
-  // "5 in the box" has no inches, nor has "80 s" in "the 80 s" any seconds worth the risk.
-  if (
-    unit === "in" &&
-    gap &&
-    !area &&
-    !/^(?: (?:x|by|wide|long|tall|thick)\b|[,)])/.test(context.after)
-  ) {
-    if (!dot || !GOES_ON.test(context.after)) return undefined;
-  }
-  // "2m people" and "1.5m users" are millions.
-  if (unit === "m" && !gap && /^ (?:people|[a-z]{3,}s)\b/.test(context.after)) return undefined;
+  if (!area && !isUnit(unit, gap, dot, context)) return undefined;
   const isPart = /^\d+\/\d+$/.test(number);
   const isOne = (number === "1" && !scale) || isPart || gap === "-" || isAdjective(context);
   const name = unitName(unit, !isOne);
@@ -43,37 +52,35 @@ function sayMeasure(match: string[], context: Context): string | undefined {
 export const MEASURE_RULES: Rule[] = [
   // Spellings that the table's keys cannot hold.
   [/(?<=\d ?)fl\.? oz/gi, () => "floz"],
+  [/(?<=\dh(?:rs?)? ?\d\d?)m\b/g, () => "min"],
   [/(?<=\d) ?° (?=[CF]\b)/g, () => "°"],
+  [/(?<=\d )mu ([gmslL])\b/g, ([, unit]) => `mc${unit}`],
+  [/(?<=degrees )[CF]\b/g, ([scale]) => (scale === "C" ? "Celsius" : "Fahrenheit")],
+  // An oven's heat, typed without its degree sign.
+  [/ ?([CF])\b(?<=(?:\b(?:to|at|or) |[(/])\d{3} ?.)/g, ([, scale]) => `°${scale}`],
   [
-    /(?<=\b(?:\d{3}|\d{1,3} degrees)) ?([CF])\b/g,
-    ([, scale], { before }) =>
-      /degrees$/.test(before)
-        ? scale === "C"
-          ? "Celsius"
-          : "Fahrenheit"
-        : /\b(?:to|at|or) \d+$|[(/]\d+$/.test(before)
-          ? `°${scale}`
-          : undefined,
-  ],
-  [
-    pattern()`${START}(\d)' ?(\d\d?)(?:"|''|\b)`,
+    pattern`${START}(\d)' ?(\d\d?)(?:"|''|\b)`,
     ([, feet, inches], { accent }) => `${cardinal(feet, accent)} foot ${cardinal(inches, accent)}`,
   ],
   // An inch mark, unless it closes a quotation.
-  [/(?<=\d)(?:"|″)/g, (_, { before }) => (/(?:^|[ (])"[^"]*$/.test(before) ? undefined : "in")],
+  [/(?<=\d)(?:"|″)/g, (_, { before }) => (/(?:^|[ (])"[^"]*$/.test(before) ? undefined : "″")],
   [
-    pattern()`(?<=\d(?: ?[a-z]{2})?) ?[x×] ?(?=\d)`,
-    (_, { after }) => (/^\d+ ?=|^[$£€]/.test(after) ? " times " : " by "),
+    pattern`(?<=\d(?: ?[a-z]{2}|″)?) ?[x×] ?(?=\d)`,
+    (_, { after }) => (PRODUCT.test(after) ? " times " : " by "),
   ],
   [
-    pattern(
-      "i",
-    )`${START}(?:(?!\d+-\d+/)(${AMOUNT})(?: ?[-–] ?| to ))?(${AMOUNT})(?: (${SCALE}))?([ -]?)(?:(sq|cu)\.? ?)?(${UNIT})(?:([²³])|(?<=[%°])|(?![A-Za-z'&]|-[a-z]{0,1}\b))(?:/(${PER_UNIT})\b)?(\.?)`,
+    anyCase`${START}(?:(?!\d+-\d+/)(${AMOUNT})(?: ?[-–] ?| to ))?(${AMOUNT})(?: (${SCALE}))?([ -]?)(?:(sq|cu)\.? ?)?(${UNIT})(?:([²³])|(?<=[%°″])|(?![A-Za-z'&]|-[a-z]{0,1}\b))(?:/(${PER_UNIT})\b)?(\.?)`,
     sayMeasure,
   ],
   [
-    pattern("i")`${START}(${NUMBER})/(${PER_UNIT})\b`,
+    anyCase`${START}(${NUMBER})/(${PER_UNIT})\b`,
     ([, number, per], { accent }) => `${amount(number, accent)} ${perUnit(per)}`,
   ],
+];
+
+/** Units with no number before them. */
+export const UNIT_RULES: Rule[] = [
+  [/\/(?<=\bper [a-z]+\/)([a-z]+)\b/g, ([, unit]) => perUnit(unit)],
+  [anyCase`(?<=\bper )[a-z]{2,4}\b`, ([unit]) => unitName(unit, false)],
   [/°([CF])\b/g, ([unit]) => unitName(unit, true)],
 ];

@@ -1,7 +1,8 @@
 import type { Accent } from "@shared/voices/builtin-voices";
 import { spell } from "../letters";
+import { isAdjective } from "./grammar";
 import { cardinal, decimal, NUMBER, SCALE, START } from "./number-words";
-import { anyOf, type Context, pattern, phrase, type Rule, table } from "./rule";
+import { anyOf, pattern, phrase, type Rule, table } from "./rule";
 import { PER_UNIT, perUnit } from "./units";
 
 /** One and many of the unit, then of its hundredth. */
@@ -17,7 +18,7 @@ const CURRENCIES = table(`
 export const SCALES = table("k: thousand; m mn mm: million; b bn: billion; t tn: trillion");
 
 const CURRENCY = anyOf(CURRENCIES.keys());
-const SIZE = String.raw`(?: ?(${SCALE}|[kKmMbBT]|[mbt]n|MM)\b)?`;
+const SIZE = String.raw`(?: ?(${SCALE}|[kKmMbBT]|[mbt]n|MM)\b(?![-&'][A-Za-z]))?`;
 const PER = String.raw`(?: ?/ ?(${PER_UNIT})\b)?`;
 
 const scaleName = (scale: string): string => SCALES.get(scale.toLowerCase()) ?? scale;
@@ -41,21 +42,19 @@ function price(
   return Number(whole) === 0 ? change : `${units} and ${change}`;
 }
 
-/** "A $5 bill" is a five dollar bill. */
-const isAdjective = ({ before, after }: Context): boolean =>
-  /\ban? $/i.test(before) && /^ [a-z]/i.test(after);
-
 export const MONEY_RULES: Rule[] = [
+  // Euros often come with a decimal comma.
+  [/(?<=€ ?\d{1,6}),(?=\d\d\b)|(?<=\d),(?=\d\d ?€)/g, () => "."],
   // "$5-10" names its currency once, at the end.
   [
-    pattern()`([$£€])(${NUMBER})${SIZE}(?: ?[-–] ?(?=[$£€])|[-–](?=\d))`,
+    pattern`([$£€])(${NUMBER})${SIZE}(?: ?[-–] ?(?=[$£€])|[-–](?=\d))`,
     ([, currency, from, scale], { accent, after }) =>
       /^\d/.test(after)
         ? phrase(decimal(from, accent), scaleName(scale), "to", currency)
         : `${price(currency, from, scale, accent)} to `,
   ],
   [
-    pattern()`(?:(?<![A-Za-z])|(?=[$£€]))(${CURRENCY}) ?(-?)(${NUMBER})${SIZE}${PER}`,
+    pattern`(?:(?<![A-Za-z])|(?=[$£€]))(${CURRENCY}) ?(-?)(${NUMBER})${SIZE}${PER}`,
     ([, currency, minus, number, scale, per], context) =>
       phrase(
         minus && "minus",
@@ -64,13 +63,18 @@ export const MONEY_RULES: Rule[] = [
       ),
   ],
   [
-    pattern()`${START}(${NUMBER})${SIZE} ?(${CURRENCY})(?![A-Za-z\d])${PER}`,
+    pattern`${START}(${NUMBER})${SIZE} ?(${CURRENCY})(?![A-Za-z\d])${PER}`,
     ([, number, scale, currency, per], { accent }) =>
       phrase(price(currency, number, scale, accent), perUnit(per)),
   ],
+  [
+    pattern`${START}(\d{1,3}\.\d+|\d{3})(¢|(?<=\.\d+)p\b)`,
+    ([, number, sign], { accent }) =>
+      `${decimal(number, accent)} ${sign === "p" ? "pence" : "cents"}`,
+  ],
   // "1080p" is a picture, so pence have two digits at most.
   [
-    pattern()`${START}(\d\d?)(¢|p\b)`,
+    pattern`${START}([1-9]\d?)(¢|p\b)`,
     ([, number, sign], { accent }) =>
       price(sign === "p" ? "£" : "$", `0.${number.padStart(2, "0")}`, "", accent),
   ],

@@ -1,5 +1,6 @@
 import { startsSentence } from "@shared/text/sentences";
 import { spell } from "../letters";
+import { capitalised } from "../lexicon";
 import { digits, inPairs, START } from "./number-words";
 import { anyOf, pattern, phrase, type Rule, table } from "./rule";
 
@@ -20,18 +21,32 @@ const STATES = table(`AL: Alabama; AK: Alaska; AZ: Arizona; AR: Arkansas; CA: Ca
 const STATES_NEEDING_ZIP = /^(?:MD|OK|OR|IN|HI|ME|ID|MA|MS|PA|LA|OH)$/;
 
 const STREET = anyOf(STREETS.keys());
-const ANY_STREET = anyOf([...STREETS.keys(), ...STREETS.values(), "Way"]);
+const STREET_WORDS = new Set([...STREETS.keys(), ...STREETS.values(), "Way"]);
 const STREET_NAME = String.raw`(?:[A-Z][a-z]+|\d{1,3}(?:st|nd|rd|th))`;
 
-export const PLACE_RULES: Rule[] = [
+export const HOUSE_NUMBER_RULES: Rule[] = [
   [
-    pattern()`${START}(\d{1,4})([A-Z]?) (?:(${anyOf(COMPASS.keys())})\.? )?(?=(?:${STREET_NAME} ){1,3}${ANY_STREET}\b)`,
-    ([, number, flat, compass], { accent }) =>
-      `${phrase(inPairs(number, accent), spell(flat), COMPASS.get(compass))} `,
+    pattern`${START}(\d{1,4})([A-Z]?) (?:(${anyOf(COMPASS.keys())})\.? )?(?=${STREET_NAME} ((?:[A-Z][a-z]+ ?)+))`,
+    ([, number, flat, compass, rest], { accent }) =>
+      rest.split(" ", 3).some((word) => STREET_WORDS.has(word))
+        ? `${phrase(inPairs(number, accent), spell(flat), COMPASS.get(compass))} `
+        : undefined,
   ],
+  [
+    /(?<=[A-Z][a-z]{1,20},? )([A-Z]{2}) (\d{5})(?:-(\d{4}))?\b/g,
+    ([, state, zip, extra]) =>
+      `${STATES.get(state) ?? spell(state)} ${digits(zip)}${extra && ", "}${digits(extra)}`,
+  ],
+  [
+    /\b((?:room|rm|suite|ste|apt|apartment|unit|flight(?: [A-Z]{2})?|route|highway|hwy|boeing)\.? ?#?)([1-9]\d{2,3})\b(?![,.]\d)/gi,
+    ([, label, number], { accent }) => `${label.replace("#", "")} ${inPairs(number, accent)}`,
+  ],
+];
+
+export const PLACE_RULES: Rule[] = [
   // "Elm St." is a street. In "Visit St. Paul" and "Ask Dr. Lee", a name follows.
   [
-    pattern()`(?<=\b${STREET_NAME} )(${STREET}|(?<=[a-z] )(?:st|ave)(?=\.))\b\.?(?: (NE|NW|SE|SW)\b)?`,
+    pattern`(?<=\b${STREET_NAME} )(${STREET}|(?<=[a-z] )(?:st|ave)(?=\.))\b\.?(?: (NE|NW|SE|SW)\b)?`,
     ([, kind, compass], { after }) => {
       const next = /^ ([A-Z]\S*)/.exec(after)?.[1];
       const isTitle =
@@ -40,20 +55,11 @@ export const PLACE_RULES: Rule[] = [
         !startsSentence(next) &&
         !/^(?:Apt|Suite|Unit)/.test(next);
       if (isTitle && !compass) return undefined;
-      return phrase(STREETS.get(kind[0].toUpperCase() + kind.slice(1)), COMPASS.get(compass));
+      return phrase(STREETS.get(capitalised(kind)), COMPASS.get(compass));
     },
-  ],
-  [
-    /(?<=[A-Z][a-z]{1,20},? )([A-Z]{2}) (\d{5})(?:-(\d{4}))?\b/g,
-    ([, state, zip, extra]) =>
-      `${STATES.get(state) ?? spell(state)} ${digits(zip)}${extra && ", "}${digits(extra)}`,
   ],
   [
     /(?<=[A-Z][a-z]{1,20}, )[A-Z]{2}(?=[.,;)]|$| [a-z])/g,
     ([state]) => (STATES_NEEDING_ZIP.test(state) ? undefined : STATES.get(state)),
-  ],
-  [
-    /\b((?:room|rm|suite|ste|apt|apartment|unit|flight|route|highway|hwy|boeing)\.? #?)([1-9]\d{2,3})\b(?![,.]\d)/gi,
-    ([, label, number], { accent }) => label.replace("#", "") + inPairs(number, accent),
   ],
 ];

@@ -17,9 +17,13 @@ export type Rule = [
 ];
 
 /** Builds a global pattern from parts, with no need to double the backslashes. */
-export function pattern(flags: "" | "i" = "") {
-  return (text: TemplateStringsArray, ...parts: string[]): RegExp =>
-    new RegExp(String.raw(text, ...parts), `g${flags}`);
+export function pattern(text: TemplateStringsArray, ...parts: string[]): RegExp {
+  return new RegExp(String.raw(text, ...parts), "g");
+}
+
+/** The same, ignoring case. */
+export function anyCase(text: TemplateStringsArray, ...parts: string[]): RegExp {
+  return new RegExp(String.raw(text, ...parts), "gi");
 }
 
 /** A part of a pattern that matches any of the literal strings, the longest first. */

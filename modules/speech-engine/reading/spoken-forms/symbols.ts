@@ -13,13 +13,15 @@ export const SYMBOL_RULES: Rule[] = [
   [/[<>]=/g, ([sign]) => (sign === "<=" ? "≤" : "≥")],
   [/(?<= )[<>](?= )/g, ([sign]) => (sign === "<" ? "less than" : "greater than")],
   [
-    pattern()`(${anyOf(Object.keys(SYMBOL_NAMES))})\1*`,
+    pattern`(${anyOf(Object.keys(SYMBOL_NAMES))})\1*`,
     ([run, symbol]) =>
       // "C++" says both, but a row of signs is decoration.
       run === "++" ? " plus plus " : ` ${SYMBOL_NAMES[symbol]} `,
   ],
   [/(?<=[A-Za-zⒶ-Ⓩ]) ?\/ ?(?=[A-Za-zⒶ-Ⓩ])/g, () => " slash "],
   [/(?<=[a-z])\(s\)/g, () => "s"],
+  [/(?<= )'n'?(?= )|(?<=[a-z])'n'(?=[a-z])/g, () => "and"],
+  [/\(\)|\[\]/g, () => " "],
   // Punctuation, as the few marks that the model knows.
   [/\.{2,}/g, () => "…"],
   [/(?<=[a-z]day)[-–](?=[A-Z][a-z]+day)|(?<=\w)–(?=\w)/g, () => " to "],

@@ -1,6 +1,6 @@
 import { spell } from "../letters";
 import { cardinal, pair, START } from "./number-words";
-import { pattern, phrase, type Rule } from "./rule";
+import { anyCase, pattern, phrase, type Rule } from "./rule";
 
 const HALF_DAY = String.raw`[ap](?:\.m\b\.?|m\b)`;
 const CLOCK = String.raw`\d\d?(?:[:.]\d\d)?`;
@@ -16,13 +16,11 @@ function clock(hour: string, minute: string, onTheHour: string): string {
 export const TIME_RULES: Rule[] = [
   // The dash of a span becomes "to", and the rules below read each end.
   [
-    pattern(
-      "i",
-    )`${START}(${CLOCK}(?: ?${HALF_DAY})?) ?[-–] ?(?=${CLOCK} ?${HALF_DAY}|\d\d?:\d\d\b)`,
+    anyCase`${START}(${CLOCK}(?: ?${HALF_DAY})?) ?[-–] ?(?=${CLOCK} ?${HALF_DAY}|\d\d?:\d\d\b)`,
     ([, from]) => `${from.replace(/\.(?=\d)/, ":").replace(/\.$/, "")} to `,
   ],
   [
-    pattern("i")`${START}(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d))?)? ?(${HALF_DAY})(?: ?(${ZONE}))?`,
+    anyCase`${START}(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d))?)? ?(${HALF_DAY})(?: ?(${ZONE}))?`,
     ([, hour, minute, second, half, zone]) =>
       phrase(
         clock(hour, minute, ""),
@@ -32,12 +30,16 @@ export const TIME_RULES: Rule[] = [
       ),
   ],
   [
-    pattern()`${START}(\d\d?):([0-5]\d):([0-5]\d)\b`,
+    pattern`${START}(\d\d):([0-5]\d):00Z\b`,
+    ([, hour, minute]) => `at ${clock(hour, minute, "hundred")} ${spell("UTC")}`,
+  ],
+  [
+    pattern`${START}(\d\d?):([0-5]\d):([0-5]\d)(?!\d)`,
     ([, hours, minutes, seconds]) =>
       phrase(count(hours, "hour"), count(minutes, "minute"), "and", count(seconds, "second")),
   ],
   [
-    pattern()`${START}(\d\d?):([0-5]\d)\b`,
+    pattern`${START}(\d\d?):([0-5]\d)\b`,
     ([, hour, minute]) => clock(hour, minute, Number(hour) > 12 ? "hundred" : "o'clock"),
   ],
   // What is left is a ratio, or a chapter and verse.

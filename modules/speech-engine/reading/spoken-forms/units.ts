@@ -17,11 +17,13 @@ const UNITS = table(`
   psi: pound per square inch; mmhg: millimeter of mercury; sqft: square foot|square feet;
   °c: degree Celsius|degrees Celsius; °f: degree Fahrenheit|degrees Fahrenheit; °: degree;
   °n: degree north|degrees north; °s: degree south|degrees south; °e: degree east|degrees east;
-  °w: degree west|degrees west; %: percent|percent`);
+  °w: degree west|degrees west; %: percent|percent; ″: inch|inches;
+  mcm: micrometer; mcs: microsecond; mcl: microliter`);
 
 /** Only in this case: "5G" and "4K" are names. */
 const CASED_UNITS = table(`
-  g: gram; m: meter; l L: liter; h: hour; s: second; W: watt; V: volt; mA: milliamp; in: inch|inches`);
+  g: gram; m: meter; l L: liter; h: hour; s: second; W: watt; V: volt; mA: milliamp;
+  omega: ohm; c: cup; in: inch|inches`);
 
 /** Only after a slash: "$5/day". */
 const PER_UNITS = table(`d day: day; night: night; week: week; month: month; year: year;
