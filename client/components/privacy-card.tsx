@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { Card } from "./card";
 import { InfoRow } from "./info-row";
 
-export function PrivacyCard(): ReactElement {
+/** `children` are further rows. */
+export function PrivacyCard({ children }: { children?: ReactNode }): ReactElement {
   return (
     <Card testID="privacy-summary">
       <InfoRow
@@ -13,6 +14,7 @@ export function PrivacyCard(): ReactElement {
       />
       <InfoRow icon="eye-off" title="No account, no tracking" detail="Hushwren collects no data." />
       <InfoRow icon="wifi-off" title="Works offline" detail="The model is its only download." />
+      {children}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, useState, type ReactElement, type ReactNode } from "react";
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -20,6 +20,9 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False where the content scrolls by itself, as a list does. */
   scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** One column of a readable width, however wide the window is. */
+  narrow?: boolean;
   testID?: string;
   children: ReactNode;
 }
@@ -31,6 +34,8 @@ export function Screen({
   actions,
   footer,
   scrolls = true,
+  scrollRef,
+  narrow,
   testID,
   children,
 }: ScreenProps): ReactElement {
@@ -45,7 +50,11 @@ export function Screen({
     paddingLeft: inTabs && wide ? 0 : insets.left,
     paddingBottom: inTabs && !wide ? 0 : insets.bottom,
   };
-  const page = [styles.page, { paddingHorizontal: wide ? space.xxxl : space.lg }];
+  const page = [
+    styles.page,
+    narrow && styles.narrow,
+    { paddingHorizontal: wide ? space.xxxl : space.lg },
+  ];
 
   // A line marks where content passes under the footer.
   const [viewHeight, setViewHeight] = useState(0);
@@ -76,6 +85,7 @@ export function Screen({
         )}
         {scrolls ? (
           <ScrollView
+            ref={scrollRef}
             style={styles.fill}
             contentContainerStyle={[page, styles.content, !!footer && styles.aboveFooter]}
             keyboardShouldPersistTaps="handled"
@@ -96,6 +106,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { width: "100%", maxWidth: sizes.page, alignSelf: "center" },
+  narrow: { maxWidth: 720 },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -10,9 +10,12 @@ interface SeedFieldProps {
   value: string;
   onChangeText: (typed: string) => void;
   onRoll: () => void;
+  /** Its dice take the same id with "-dice". */
+  testID?: string;
 }
 
-export function SeedField({ value, onChangeText, onRoll }: SeedFieldProps): ReactElement {
+export function SeedField(props: SeedFieldProps): ReactElement {
+  const { value, onChangeText, onRoll, testID = "seed" } = props;
   return (
     <TextField
       label="Seed"
@@ -29,10 +32,10 @@ export function SeedField({ value, onChangeText, onRoll }: SeedFieldProps): Reac
           label="Draw a random seed"
           variant="tinted"
           onPress={onRoll}
-          testID="seed-dice"
+          testID={`${testID}-dice`}
         />
       }
-      testID="seed"
+      testID={testID}
     />
   );
 }

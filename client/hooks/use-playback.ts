@@ -26,8 +26,11 @@ export function usePlayedShare({ id, durationMs }: Clip): DerivedValue<number> {
   return useDerivedValue(() => (current ? Math.min(1, positionMs.get() / durationMs) : 0));
 }
 
-/** Stops the clip when its screen is left, since no control for it would be in view. */
-export function useStopOnLeave(clipId: string): void {
+/**
+ * Stops the clip when its screen is left, since no control for it would be in view. A list, whose
+ * rows come and go, names no clip.
+ */
+export function useStopOnLeave(clipId?: string): void {
   const player = usePlayer();
   useFocusEffect(useCallback(() => () => player.stop(clipId), [player, clipId]));
 }

@@ -5,6 +5,11 @@ export function formatCount(count: number): string {
   return count.toLocaleString(LOCALE);
 }
 
+/** "1 entry", "500 entries" */
+export function formatQuantity(count: number, one: string, many: string): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
 /** Rounded down, so that 100 means done. The addend absorbs the error in 0.29 * 100. */
 export function toPercent(fraction: number): number {
   return Math.floor(fraction * 100 + 1e-9);

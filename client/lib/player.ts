@@ -38,8 +38,8 @@ export interface Player {
   play(clip: Clip): void;
   pause(): void;
   seek(clip: Clip, positionMs: number): void;
-  /** Stops the clip if it is the current one. */
-  stop(clipId: string): void;
+  /** Stops the clip if it is the current one. Without a clip, stops whichever is. */
+  stop(clipId?: string): void;
 }
 
 const IDLE: PlayerState = { clipId: null, playing: false, error: null };
@@ -90,8 +90,8 @@ export function createPlayer(history: History): Player {
     });
   }
 
-  function stop(clipId: string): void {
-    if (store.getState().clipId !== clipId) return;
+  function stop(clipId?: string): void {
+    if (clipId && store.getState().clipId !== clipId) return;
     pause();
     store.setState(IDLE);
   }

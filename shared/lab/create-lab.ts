@@ -10,12 +10,13 @@ import {
   MAX_LAB_TEXT_LENGTH,
   MAX_LAB_VOICES,
   MIN_LAB_VOICES,
+  VOICE_COUNT_MESSAGE,
   type Lab,
   type LabRow,
   type LabState,
 } from "./lab";
 
-const VOICE_COUNT_MESSAGE = `Choose ${MIN_LAB_VOICES} to ${MAX_LAB_VOICES} voices.`;
+const TOO_MANY = `The Lab compares up to ${MAX_LAB_VOICES} voices. Untick one first.`;
 
 function rowOf(voice: Voice, job: SpeechJob): LabRow {
   const status = job.store.getState();
@@ -75,7 +76,7 @@ export function createLab(speech: SpeechService, voices: Voices): Lab {
     runAll,
     cancelAll: () => jobs.forEach((job) => job.cancel()),
     select(voiceIds) {
-      if (voiceIds.length > MAX_LAB_VOICES) throw new UserError(VOICE_COUNT_MESSAGE);
+      if (voiceIds.length > MAX_LAB_VOICES) throw new UserError(TOO_MANY);
       chosenIds = voiceIds;
       store.setState(arrange());
     },

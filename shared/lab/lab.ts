@@ -5,6 +5,7 @@ import type { Voice } from "../voices/voice";
 export const MAX_LAB_TEXT_LENGTH = 500;
 export const MIN_LAB_VOICES = 2;
 export const MAX_LAB_VOICES = 8;
+export const VOICE_COUNT_MESSAGE = `Choose ${MIN_LAB_VOICES} to ${MAX_LAB_VOICES} voices.`;
 
 export interface LabRow {
   voiceId: string;

@@ -6,6 +6,7 @@ import { Button } from "@/components/button";
 import { JobProgress } from "@/components/job-progress";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
+import { SettingsButton } from "@/components/settings-button";
 import { TextWell } from "@/components/text-well";
 import { space } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
@@ -102,7 +103,12 @@ export function ComposeScreen({ navigation }: TabScreenProps<"Compose">): ReactE
   );
 
   return (
-    <Screen title="Compose" footer={!twoColumns && footer} testID="compose-screen">
+    <Screen
+      title="Compose"
+      actions={<SettingsButton />}
+      footer={!twoColumns && footer}
+      testID="compose-screen"
+    >
       <View style={[styles.form, twoColumns && styles.columns]}>
         <View style={twoColumns ? styles.textColumn : styles.text}>
           <TextWell
