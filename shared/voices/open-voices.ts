@@ -9,7 +9,9 @@ import type { EngineQueue } from "../speech/job-queue";
 import { discardFile, folderBytes, sweepFolder } from "../storage/folders";
 import { saving } from "../storage/full-disk";
 import { eraseDeletedRows } from "../storage/schema";
-import { FINGERPRINT_BYTES, type NewVoice, type Voice } from "./voice";
+import { FINGERPRINT_BYTES } from "./fingerprint";
+import { CARD_FOLDER, shareCard } from "./share-card";
+import type { NewVoice, Voice } from "./voice";
 import { uniqueVoiceName } from "./voice-name";
 import {
   deleteVoice,
@@ -46,7 +48,7 @@ function checkFingerprint(fingerprint: Uint8Array): void {
 }
 
 export async function openVoices(
-  platform: Pick<Platform, "database" | "files" | "newId">,
+  platform: Pick<Platform, "database" | "files" | "shareSheet" | "newId">,
   settings: SettingsService,
   queue: EngineQueue,
 ): Promise<VoicesService> {
@@ -136,11 +138,18 @@ export async function openVoices(
     await eraseDeletedRows(database);
   }
 
+  async function requireFingerprint(id: string): Promise<Uint8Array> {
+    const fingerprint = await readFingerprint(database, id);
+    if (!fingerprint) throw new UserError(VOICE_DELETED);
+    return fingerprint;
+  }
+
   settings.store.subscribe((now, before) => {
     if (now.lastVoiceId !== before.lastVoiceId) publish(all());
   });
   const pictures = saved.map(({ picturePath }) => picturePath);
   await sweepFolder(files, PICTURE_FOLDER, pictures);
+  await sweepFolder(files, CARD_FOLDER, []);
 
   return {
     store,
@@ -171,10 +180,10 @@ export async function openVoices(
     async source(id) {
       const { builtinKey } = requireVoice(id);
       if (builtinKey) return { kind: "builtin", key: builtinKey };
-      const fingerprint = await readFingerprint(database, id);
-      if (!fingerprint) throw new UserError(VOICE_DELETED);
-      return { kind: "fingerprint", fingerprint };
+      return { kind: "fingerprint", fingerprint: await requireFingerprint(id) };
     },
+
+    shareCard: async (id) => shareCard(platform, requireOwn(id), await requireFingerprint(id)),
 
     fileBytes: () => folderBytes(files, PICTURE_FOLDER),
   };

@@ -1,6 +1,6 @@
 import type { BuiltinKey } from "./builtin-voices";
 
-export const FINGERPRINT_BYTES = 4096;
+export { FINGERPRINT_BYTES } from "./fingerprint";
 
 export type VoiceKind = "builtin" | "custom" | "imported";
 

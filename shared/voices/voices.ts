@@ -26,6 +26,8 @@ export interface Voices {
   setFavorite(id: string, favorite: boolean): Promise<Voice>;
   /** Stops the voice's jobs. Its History entries stay. */
   remove(id: string): Promise<void>;
-  /** What the engine, or a voice card, needs of the voice. */
+  /** What the engine needs of the voice. */
   source(id: string): Promise<VoiceSource>;
+  /** Opens the share sheet with the voice's card. */
+  shareCard(id: string): Promise<void>;
 }

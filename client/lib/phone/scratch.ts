@@ -11,7 +11,10 @@ export function createScratchFolder(): Directory {
   return folder;
 }
 
+/** Where expo-image-picker and expo-image-manipulator put their files, which a kill can leave. */
+const PICTURE_CACHES = ["ImagePicker", "ImageManipulator"];
+
 export function clearScratch(): void {
-  const folder = scratch();
-  if (folder.exists) folder.delete();
+  const folders = [scratch(), ...PICTURE_CACHES.map((name) => new Directory(Paths.cache, name))];
+  for (const folder of folders) if (folder.exists) folder.delete();
 }

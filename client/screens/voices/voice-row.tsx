@@ -1,0 +1,91 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/app-pressable";
+import { FavoriteButton } from "@/components/favorite-button";
+import { Icon } from "@/components/icon";
+import { SwipeRow } from "@/components/swipe-row";
+import { VoiceSummary } from "@/components/voice-summary";
+import { radius, space, type ColorName } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
+import type { Voice, VoiceKind } from "@shared/voices/voice";
+
+import { actionsFor, type OnVoiceAction } from "./voice-actions";
+
+const EDGE_COLORS: Record<VoiceKind, ColorName> = {
+  custom: "accentLine",
+  imported: "good",
+  builtin: "track",
+};
+
+/** The room that words need at normal text size, in points. With less, the buttons go below. */
+const WORDS_WIDTH = 120;
+const AVATAR_WIDTH = 52;
+
+function detailOf({ description, kind, createdAt }: Voice): string {
+  const date = new Date(createdAt).toLocaleDateString(undefined, { dateStyle: "medium" });
+  return description ?? `${kind === "imported" ? "Imported" : "Recorded"} ${date}`;
+}
+
+interface VoiceRowProps {
+  voice: Voice;
+  /** Whether the detail pane shows this voice. Null where there is no pane. */
+  selected: boolean | null;
+  onAction: OnVoiceAction;
+}
+
+export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactElement {
+  const { voice, selected, onAction } = props;
+  const { colors, textScale } = useTheme();
+  const detail = detailOf(voice);
+  const { leading, trailing } = actionsFor(voice, onAction);
+  const surface = {
+    backgroundColor: selected ? colors.accentTint : colors.card,
+    borderColor: selected ? colors.accentLine : colors.divider,
+  };
+  return (
+    <SwipeRow actions={trailing} leadingActions={leading} testID="voice-row">
+      <View style={[styles.card, surface]}>
+        <View style={[styles.edge, { backgroundColor: colors[EDGE_COLORS[voice.kind]] }]} />
+        <AppPressable
+          label={`${voice.name}, ${detail}`}
+          accessibilityState={{ selected: selected === true }}
+          onPress={() => onAction(selected === null ? "menu" : "select", voice)}
+          style={[styles.summary, { flexBasis: AVATAR_WIDTH + WORDS_WIDTH * textScale }]}
+        >
+          <VoiceSummary name={voice.name} detail={detail} testID="voice-name" />
+        </AppPressable>
+        <View style={styles.buttons}>
+          <FavoriteButton voice={voice} onChange={() => onAction("favorite", voice)} />
+          {selected === null && voice.kind !== "builtin" && (
+            <AppPressable
+              label={`Actions for ${voice.name}`}
+              onPress={() => onAction("menu", voice)}
+              style={styles.more}
+            >
+              <Icon name="more-vertical" color="secondary" />
+            </AppPressable>
+          )}
+        </View>
+      </View>
+    </SwipeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  edge: { position: "absolute", top: 0, bottom: 0, left: 0, width: space.xs },
+  summary: { flexGrow: 1, flexShrink: 1, flexDirection: "row", paddingVertical: space.md },
+  buttons: { flexDirection: "row" },
+  more: { alignItems: "center", justifyContent: "center" },
+});
