@@ -1,6 +1,9 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { radius, space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
@@ -10,18 +13,25 @@ import { AppPressable } from "./app-pressable";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 
-/** With its gap. Three must fit in the narrowest list, so their labels barely grow. */
-const TILE_PITCH = 78;
-const MAX_LABEL_SCALE = 1.1;
+/** With its gap, in points. Tiles shrink to fit a narrow list, so their labels cannot grow. */
+const TILE_PITCH = 76;
 
 /** Opening a row closes the one before. */
 let openRow: SwipeableMethods | null = null;
 
+/** A mouse that lets go of a swipe also clicks what it held. A finger's press is cancelled. */
+function blockClicks(card: View): () => void {
+  const element = card as unknown as HTMLElement;
+  const block = (event: Event): void => event.stopPropagation();
+  element.addEventListener("click", block, true);
+  return () => element.removeEventListener("click", block, true);
+}
+
 interface SwipeRowProps {
-  /** Up to three, shown by a swipe to the left. An `ActionMenu` must offer them too. */
+  /** Up to four, shown by a swipe to the left. An `ActionMenu` must offer them too. */
   actions: RowAction[];
-  /** Up to three, shown by a swipe to the right. */
-  leadingActions?: RowAction[];
+  /** Done by a swipe to the right, with no tap after it. Only for what is easy to undo. */
+  quickAction?: RowAction;
   testID?: string;
   /** An opaque card. */
   children: ReactNode;
@@ -29,10 +39,15 @@ interface SwipeRowProps {
 
 /** A list's row that slides aside to show its actions as tiles. */
 export function SwipeRow(props: SwipeRowProps): ReactElement {
-  const { actions, leadingActions = [], testID, children } = props;
+  const { actions, quickAction, testID, children } = props;
   const row = useRef<SwipeableMethods>(null);
+  const card = useRef<View>(null);
   // Tiles exist only while they show: a long list opens sooner, and a screen reader meets none.
   const [open, setOpen] = useState(false);
+
+  useEffect(() => {
+    if (open && card.current && Platform.OS === "web") return blockClicks(card.current);
+  }, [open]);
 
   function handleOpen(): void {
     if (openRow !== row.current) openRow?.close();
@@ -45,9 +60,13 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
     action.onPress();
   }
 
-  function renderTiles(side: RowAction[], justifyContent: "flex-start" | "flex-end"): ReactNode {
+  function handleRelease(direction: SwipeDirection): void {
+    if (quickAction && direction === SwipeDirection.RIGHT) handlePress(quickAction);
+  }
+
+  function renderTiles(side: RowAction[], gap: ViewStyle): ReactNode {
     return (
-      <View style={[styles.tiles, { width: side.length * TILE_PITCH, justifyContent }]}>
+      <View style={[styles.tiles, gap, { width: side.length * TILE_PITCH }]}>
         {open &&
           side.map((action, place) => (
             <Tile key={place} {...action} onPress={() => handlePress(action)} />
@@ -60,15 +79,15 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
     <Swipeable
       ref={row}
       overshootFriction={8}
-      renderLeftActions={() => renderTiles(leadingActions, "flex-start")}
-      renderRightActions={() => renderTiles(actions, "flex-end")}
+      renderLeftActions={quickAction && (() => renderTiles([quickAction], styles.before))}
+      renderRightActions={() => renderTiles(actions, styles.after)}
       onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableWillOpen={handleRelease}
       onSwipeableClose={() => setOpen(false)}
       containerStyle={styles.row}
       testID={testID}
     >
-      {/* Letting go of a swipe is no tap on the card. */}
-      <View style={open && styles.inert}>{children}</View>
+      <View ref={card}>{children}</View>
     </Swipeable>
   );
 }
@@ -82,7 +101,7 @@ function Tile({ title, icon, tone = "accent", onPress }: RowAction): ReactElemen
       style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon} color={tone} />
-      <AppText variant="caption" color={tone} maxScale={MAX_LABEL_SCALE} centered>
+      <AppText variant="caption" color={tone} maxScale={1} centered>
         {title}
       </AppText>
     </AppPressable>
@@ -92,9 +111,11 @@ function Tile({ title, icon, tone = "accent", onPress }: RowAction): ReactElemen
 const styles = StyleSheet.create({
   row: { borderRadius: radius.card },
   inert: { pointerEvents: "none" },
-  tiles: { flexDirection: "row", gap: space.xs },
+  tiles: { flexDirection: "row", gap: space.xs, maxWidth: "90%" },
+  before: { paddingRight: space.xs },
+  after: { paddingLeft: space.xs },
   tile: {
-    width: TILE_PITCH - space.xs,
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,

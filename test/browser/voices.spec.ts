@@ -89,7 +89,11 @@ test("a swipe shows the actions, and deleting asks first", async ({ readyApp, pa
   const tile = (name: string, title: string) =>
     row(readyApp, name).getByRole("button", { name: title, exact: true });
 
-  await swipe(row(readyApp, "Bea"), "right");
+  await swipe(row(readyApp, "Lark"), "right");
+  await expect(page.getByRole("checkbox", { name: "Favorite Lark" })).toBeChecked();
+  await expect(tile("Lark", "Unfavorite")).toHaveCount(0);
+
+  await swipe(row(readyApp, "Bea"), "left");
   await expect(tile("Bea", "Share card")).toBeVisible();
   await swipe(row(readyApp, "Ada"), "left");
   await expect(tile("Bea", "Share card")).toHaveCount(0);

@@ -15,11 +15,18 @@ export type VoiceAction =
 
 export type OnVoiceAction = (action: VoiceAction, voice: Voice) => void;
 
-/** `menu` holds every action. The other two are the tiles on either side of the row. */
+interface Offered {
+  menu: RowAction[];
+  /** Behind a swipe to the left. */
+  tiles: RowAction[];
+  /** A swipe to the right. */
+  favorite: RowAction;
+}
+
 export function actionsFor(
   voice: Voice,
   onAction: OnVoiceAction,
-): Record<"menu" | "leading" | "trailing", RowAction[]> {
+): Offered {
   const action = (name: VoiceAction, title: string, icon: RowAction["icon"]): RowAction => ({
     title,
     icon,
@@ -30,7 +37,7 @@ export function actionsFor(
   const favorite = voice.favorite
     ? action("favorite", "Unfavorite", "star-filled")
     : action("favorite", "Favorite", "star");
-  if (voice.kind === "builtin") return { menu: [use, favorite], leading: [favorite], trailing: [] };
+  if (voice.kind === "builtin") return { menu: [use, favorite], tiles: [favorite], favorite };
 
   const share = action("share", "Share card", "share");
   const rename = action("rename", "Rename", "type");
@@ -44,7 +51,7 @@ export function actionsFor(
     : [action("choose-picture", "Add picture", "image")];
   return {
     menu: [use, favorite, rename, ...picture, record, share, remove],
-    leading: [favorite, share],
-    trailing: [rename, record, remove],
+    tiles: [rename, record, share, remove],
+    favorite,
   };
 }

@@ -38,18 +38,18 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
   const { voice, selected, onAction } = props;
   const { colors, textScale } = useTheme();
   const detail = detailOf(voice);
-  const { leading, trailing } = actionsFor(voice, onAction);
+  const { tiles, favorite } = actionsFor(voice, onAction);
   const surface = {
     backgroundColor: selected ? colors.accentTint : colors.card,
     borderColor: selected ? colors.accentLine : colors.divider,
   };
   return (
-    <SwipeRow actions={trailing} leadingActions={leading} testID="voice-row">
+    <SwipeRow actions={tiles} quickAction={favorite} testID="voice-row">
       <View style={[styles.card, surface]}>
         <View style={[styles.edge, { backgroundColor: colors[EDGE_COLORS[voice.kind]] }]} />
         <AppPressable
           label={`${voice.name}, ${detail}`}
-          accessibilityState={{ selected: selected === true }}
+          aria-current={selected === true}
           onPress={() => onAction(selected === null ? "menu" : "select", voice)}
           style={[styles.summary, { flexBasis: AVATAR_WIDTH + WORDS_WIDTH * textScale }]}
         >
