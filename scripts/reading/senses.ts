@@ -4,7 +4,7 @@ import { wordSet } from "@shared/text/word-lists";
 import { readTable } from "./files";
 import { type GoldEntry, readGold } from "./sources";
 
-export interface LabelledSense extends Sense {
+interface LabelledSense extends Sense {
   /** As the training sentences name it. */
   id: string;
 }

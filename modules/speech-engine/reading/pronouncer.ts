@@ -13,7 +13,7 @@ export interface Said {
   phonemes: string;
 }
 
-export interface Setting {
+interface Setting {
   /** Among other words in capitals, where capitals do not mark an acronym. */
   isShouted: boolean;
   isBeforePause: boolean;

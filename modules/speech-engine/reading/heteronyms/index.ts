@@ -38,7 +38,7 @@ export function weightKeys(
 }
 
 /** The table's word for this spelling: itself, or its stem if it adds an s. */
-export function headword(table: SenseTable, written: string): string | undefined {
+function headword(table: SenseTable, written: string): string | undefined {
   const lower = written.toLowerCase();
   const spellings = [lower, lower.replace(/(?<=[^s])'?s$/, ""), lower.replace(/(?<=s[sh])es$/, "")];
   return spellings.find((spelling) => Object.prototype.hasOwnProperty.call(table, spelling));

@@ -50,7 +50,8 @@ const isPlainWord = (label: string, before: string): boolean =>
 
 function sayShortening([, short, dot]: string[], { after }: Context): string | undefined {
   // In capitals, these are more often acronyms of their own.
-  if (!dot && /^(?:MSG|SR|CF|AMT|TSP|PPL|VS(?= Code))\b/.test(short + after)) return undefined;
+  if (/^(?:MSG|CF|AMT|TSP|PPL|SR|VS Code)\b/.test(short + dot + after) && short + dot !== "SR.")
+    return undefined;
   // These lead into what follows, so the closing space keeps their dot from ending the sentence.
   const leads = dot && /^(?:vs|e\.g|i\.e|cf)$/i.test(short);
   return expand(SHORTENINGS, short) + (leads ? " " : "");
