@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import type { Microphone } from "@shared/metering/microphone";
+
 /** While any hold lasts, the app makes no sound and no vibration. */
 export const quiet = createStore(() => ({ holds: 0 }));
 
@@ -7,15 +9,25 @@ export function isQuiet(): boolean {
   return quiet.getState().holds > 0;
 }
 
-/**
- * Stops the player and silences haptics, which an open microphone would record. Returns the
- * function that ends the hold, so it can serve as an effect: `useEffect(holdQuiet, [])`.
- */
-export function holdQuiet(): () => void {
+/** Returns the function that ends the hold. */
+function holdQuiet(): () => void {
   quiet.setState(({ holds }) => ({ holds: holds + 1 }));
-  let held = true;
-  return () => {
-    if (held) quiet.setState(({ holds }) => ({ holds: holds - 1 }));
-    held = false;
+  return () => quiet.setState(({ holds }) => ({ holds: holds - 1 }));
+}
+
+/** While this microphone is open, the player and haptics, which it would record, are silent. */
+export function withQuiet(microphone: Microphone): Microphone {
+  return {
+    ...microphone,
+    async open(listener) {
+      const endHold = holdQuiet();
+      try {
+        const opened = await microphone.open(listener);
+        return { close: () => opened.close().finally(endHold) };
+      } catch (error) {
+        endHold();
+        throw error;
+      }
+    },
   };
 }

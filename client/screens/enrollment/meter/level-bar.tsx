@@ -1,0 +1,109 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Svg, { Path } from "react-native-svg";
+
+import { radius, space } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
+import {
+  bandOf,
+  BANDS,
+  CLIPPING_DB,
+  GOOD_DB,
+  LOUD_DB,
+  SCALE_DB,
+  scalePosition,
+  type Band,
+} from "@shared/metering/bands";
+import type { Meter } from "@shared/metering/meter";
+
+import { AxisLabels, type AxisLabel } from "./axis-labels";
+import { BAND_COLORS, formatDb, strokePath } from "./look";
+import { useNeedles } from "./use-needles";
+
+const HEIGHT = 28;
+const SEGMENT_HEIGHT = 20;
+const MARKER_WIDTH = 3;
+/** One for each decibel. */
+const SEGMENTS = -SCALE_DB;
+const UNLIT_OPACITY = 0.24;
+
+const LABELS: AxisLabel[] = [
+  ...[SCALE_DB, GOOD_DB, LOUD_DB, 0].map((db) => ({ text: formatDb(db), at: scalePosition(db) })),
+  { text: "Quiet", at: scalePosition((SCALE_DB + GOOD_DB) / 2) },
+  { text: "Good", at: scalePosition((GOOD_DB + LOUD_DB) / 2), color: "good" },
+];
+
+function Segments({ width, opacity = 1 }: { width: number; opacity?: number }): ReactElement {
+  const { colors } = useTheme();
+  const pitch = width / SEGMENTS;
+  const strokeWidth = 0.6 * pitch;
+  const pathOf = (band: Band): string =>
+    Array.from({ length: SEGMENTS }, (_, index) => index + 0.5)
+      .filter((at) => bandOf({ rmsDb: SCALE_DB + at, peakDb: SCALE_DB }) === band)
+      .map((at) => strokePath(at * pitch, SEGMENT_HEIGHT - strokeWidth, HEIGHT))
+      .join("");
+  return (
+    <Svg width={width} height={HEIGHT} style={{ opacity }}>
+      {BANDS.map((band) => (
+        <Path
+          key={band}
+          d={pathOf(band)}
+          stroke={colors[BAND_COLORS[band]]}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+        />
+      ))}
+    </Svg>
+  );
+}
+
+interface LevelBarProps {
+  meter: Meter;
+  live: boolean;
+  width: number;
+}
+
+/** RMS as a row of lit segments, and the peak as a marker. The number beside it speaks for both. */
+export function LevelBar({ meter, live, width }: LevelBarProps): ReactElement {
+  const { text, error } = useTheme().colors;
+  const needles = useNeedles(meter, live);
+
+  // A window slides one way and the lit segments in it the other, so that nothing is laid out anew.
+  const window = useAnimatedStyle(() => ({
+    transform: [{ translateX: (scalePosition(needles.get().barDb) - 1) * width }],
+  }));
+  const lit = useAnimatedStyle(() => ({
+    transform: [{ translateX: (1 - scalePosition(needles.get().barDb)) * width }],
+  }));
+  const marker = useAnimatedStyle(() => {
+    const { peakDb } = needles.get();
+    return {
+      opacity: peakDb > SCALE_DB ? 1 : 0,
+      backgroundColor: peakDb > CLIPPING_DB ? error : text,
+      transform: [{ translateX: scalePosition(peakDb) * (width - MARKER_WIDTH) }],
+    };
+  });
+
+  return (
+    <View aria-hidden style={styles.bar}>
+      <View style={styles.track} testID="level-track">
+        <Segments width={width} opacity={UNLIT_OPACITY} />
+        <Animated.View style={[styles.window, window]} testID="level-bar">
+          <Animated.View style={lit}>
+            <Segments width={width} />
+          </Animated.View>
+        </Animated.View>
+        <Animated.View style={[styles.marker, marker]} testID="peak-marker" />
+      </View>
+      <AxisLabels labels={LABELS} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.xs / 2 },
+  track: { height: HEIGHT, overflow: "hidden" },
+  window: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+  marker: { position: "absolute", width: MARKER_WIDTH, height: HEIGHT, borderRadius: radius.pill },
+});
