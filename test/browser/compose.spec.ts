@@ -1,5 +1,6 @@
 import type { App } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { savedAudio } from "./support/studio";
 
 /** A paragraph is a chunk of its own, so a job on these lasts four chunks. */
 const PARAGRAPHS = "The wren sings.\n\nThe rook waits.\n\nThe lark climbs.\n\nThe dove sleeps.";
@@ -11,9 +12,6 @@ async function generate(app: App, words: string) {
   await text(app).fill(words);
   await app.button("Generate").click();
 }
-
-const savedAudio = async (app: App) =>
-  Object.keys(await app.files()).filter((path) => path.endsWith(".m4a"));
 
 test("a bad seed names the range, and spaces round a good one are ignored", async ({
   readyApp,

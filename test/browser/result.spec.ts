@@ -1,41 +1,17 @@
-import { readFileSync } from "node:fs";
-
 import type { Page } from "@playwright/test";
 
 import { DOCUMENTS } from "../../dev/browser/opfs";
-import type { App } from "./support/app";
 import { expect, test } from "./support/fixtures";
-
-/** The sine Synth takes 60 ms a character, so these 200 last 12 s. */
-const TWELVE_SECONDS = `${"The wren sings on. ".repeat(10)}Then dusk.`;
-
-async function openResult(app: App, text: string) {
-  await app.page.getByTestId("text").fill(text);
-  await app.page.getByTestId("seed").fill("42");
-  await app.button("Generate").click();
-  await expect(app.page.getByTestId("result-text")).toHaveText(text);
-}
-
-const savedAudio = async (app: App) =>
-  Object.keys(await app.files()).filter((path) => path.endsWith(".m4a"));
-
-async function share(app: App) {
-  const download = app.page.waitForEvent("download");
-  await app.button("Share M4A").click();
-  const file = await download;
-  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
-}
-
-/** Where in its file each sound is that the browser is playing now, in seconds. */
-const sounding = (page: Page) =>
-  page.evaluate(() =>
-    ((window as any).sounds as HTMLAudioElement[])
-      .filter((sound) => !sound.paused)
-      .map((sound) => sound.currentTime),
-  );
-
-const expectSoundPast = (page: Page, seconds: number) =>
-  expect.poll(async () => (await sounding(page))[0] ?? 0).toBeGreaterThan(seconds);
+import {
+  expectSilence,
+  expectSoundPast,
+  noteSounds,
+  openResult,
+  savedAudio,
+  shareAudio,
+  sounding,
+  TWELVE_SECONDS,
+} from "./support/studio";
 
 /** The slider's ends lie half a thumb inside its box. */
 async function scrubTo(page: Page, share: number) {
@@ -44,17 +20,7 @@ async function scrubTo(page: Page, share: number) {
   await slider.click({ position: { x: 10 + (width - 20) * share, y: height / 2 } });
 }
 
-test.beforeEach(async ({ page }) => {
-  // The player's audio elements are not in the document, so they are noted as they start.
-  await page.addInitScript(() => {
-    const sounds: HTMLMediaElement[] = ((window as any).sounds = []);
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      sounds.push(this);
-      return play.call(this);
-    };
-  });
-});
+test.beforeEach(noteSounds);
 
 test("a result shows its facts, plays, pauses, and stops when it is left", async ({
   readyApp,
@@ -77,7 +43,7 @@ test("a result shows its facts, plays, pauses, and stops when it is left", async
   expect((await sounding(page))[0]).toBeGreaterThan(1);
 
   await readyApp.button("Back").click();
-  await expect.poll(() => sounding(page), { timeout: 2000 }).toEqual([]);
+  await expectSilence(page);
 });
 
 test("scrubbing moves the sound, paused or playing, and the end rewinds it", async ({
@@ -106,7 +72,7 @@ test("scrubbing moves the sound, paused or playing, and the end rewinds it", asy
 
 test("Share M4A gives the saved file under a safe name", async ({ readyApp }) => {
   await openResult(readyApp, 'Notes: a/b "test"?');
-  const { name, bytes } = await share(readyApp);
+  const { name, bytes } = await shareAudio(readyApp);
   expect(name).toMatch(/^Linnet - Notes[^/:"?]*test[^/:"?]*\.m4a$/);
   const [path] = await savedAudio(readyApp);
   expect(bytes.equals(await readyApp.readFile(path))).toBe(true);
@@ -117,7 +83,7 @@ test("a missing audio file is explained, and Regenerate makes it again", async (
   page,
 }) => {
   await openResult(readyApp, "Hello world");
-  const { bytes } = await share(readyApp);
+  const { bytes } = await shareAudio(readyApp);
   await expect(readyApp.button("Play")).toBeVisible();
   await page.evaluate(async (documents) => {
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(documents);
@@ -131,7 +97,7 @@ test("a missing audio file is explained, and Regenerate makes it again", async (
 
   await readyApp.button("Regenerate with the same seed").click();
   await expect(page.getByTestId("playback-error")).toBeHidden();
-  expect((await share(readyApp)).bytes.equals(bytes)).toBe(true);
+  expect((await shareAudio(readyApp)).bytes.equals(bytes)).toBe(true);
 });
 
 test("New seed makes another result, and Compose goes on with its seed", async ({
@@ -139,10 +105,10 @@ test("New seed makes another result, and Compose goes on with its seed", async (
   page,
 }) => {
   await openResult(readyApp, "Hello world");
-  const first = await share(readyApp);
+  const first = await shareAudio(readyApp);
   await readyApp.button("New seed").click();
   await expect(page.getByTestId("result-seed")).not.toHaveText("42");
-  expect((await share(readyApp)).bytes.equals(first.bytes)).toBe(false);
+  expect((await shareAudio(readyApp)).bytes.equals(first.bytes)).toBe(false);
   expect(await savedAudio(readyApp)).toHaveLength(2);
 
   const newSeed = await page.getByTestId("result-seed").innerText();

@@ -60,7 +60,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<"History">): ReactE
           >
             <FlatList
               data={entries}
-              extraData={shown}
+              extraData={shown?.generationId}
               initialNumToRender={FIRST_ROWS}
               windowSize={5}
               contentContainerStyle={styles.list}

@@ -34,8 +34,8 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
 
   const text = previewOf(entry.snippet);
   const fromLab = entry.source === "lab";
-  const facts = [formatDuration(entry.durationMs), formatDateTime(entry.createdAt)];
-  if (fromLab) facts.push("Lab");
+  const duration = formatDuration(entry.durationMs);
+  const made = formatDateTime(entry.createdAt) + (fromLab ? " ·\u00a0Lab" : "");
   // The detail pane tells of its own entry's sound.
   const error = deleting.error ?? (selected ? null : playback.error);
 
@@ -58,21 +58,26 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
             style={[styles.edge, { backgroundColor: colors[fromLab ? "good" : "accentLine"] }]}
           />
           <AppPressable
-            label={[entry.voiceNameSnapshot, text, ...facts].join(", ")}
+            label={[entry.voiceNameSnapshot, text, duration, made].join(", ")}
             accessibilityHint="Opens the result"
             aria-current={selected}
             onPress={() => onOpen(entry.id)}
             style={styles.words}
             testID="history-open"
           >
-            <AppText variant="overline" color="accent" numberOfLines={1}>
-              {entry.voiceNameSnapshot}
-            </AppText>
+            <View style={styles.strip}>
+              <AppText variant="overline" color="accent" numberOfLines={1} style={styles.voice}>
+                {entry.voiceNameSnapshot}
+              </AppText>
+              <AppText variant="caption" color="secondary" tabular style={styles.duration}>
+                {duration}
+              </AppText>
+            </View>
             <AppText variant="control" numberOfLines={2} testID="history-text">
               {text}
             </AppText>
             <AppText variant="caption" color="secondary" tabular>
-              {facts.join(" · ")}
+              {made}
             </AppText>
           </AppPressable>
           <View style={styles.controls}>
@@ -105,5 +110,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", padding: 0, gap: 0, overflow: "hidden" },
   edge: { width: space.xs },
   words: { flex: 1, justifyContent: "space-between", gap: space.xs, padding: space.md },
+  strip: { flexDirection: "row", gap: space.sm },
+  voice: { flexShrink: 1 },
+  duration: { flexShrink: 0 },
   controls: { justifyContent: "space-between", paddingRight: space.md, paddingBottom: space.md },
 });

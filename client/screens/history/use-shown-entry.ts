@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { GenerationSummary } from "@shared/history/generation";
@@ -8,22 +9,23 @@ interface Shown {
 }
 
 /**
- * The entry in the detail pane, or null without a pane. It starts as the newest and then stays, so
- * a job that finishes does not replace what is being heard.
+ * The entry in the detail pane, or null without a pane. Until the user opens one, it is the newest
+ * as of their arrival, so a job that finishes does not replace what is being heard.
  */
 export function useShownEntry(
   entries: GenerationSummary[],
   hasPane: boolean,
 ): [Shown | null, (shown: Shown) => void] {
-  const [shown, show] = useState<Shown | null>(null);
+  const [opened, open] = useState<Shown | null>(null);
+  const newestId = entries.at(0)?.id;
+  const [defaultId, setDefaultId] = useState(newestId);
+  const focused = useIsFocused();
+  const isListed = (wanted?: string): boolean => entries.some(({ id }) => id === wanted);
 
-  if (!hasPane) {
-    // The pane comes back when the tablet is turned again, and must not play by itself then.
-    if (shown?.autoPlay) show({ generationId: shown.generationId });
-    return [null, show];
-  }
-  if (entries.length > 0 && !entries.some(({ id }) => id === shown?.generationId)) {
-    show({ generationId: entries[0].id });
-  }
-  return [shown, show];
+  if (defaultId !== newestId && !(focused && isListed(defaultId))) setDefaultId(newestId);
+  // The pane comes back when the tablet is turned again, and must not play by itself then.
+  if (!hasPane && opened?.autoPlay) open({ generationId: opened.generationId });
+
+  if (!hasPane || !defaultId) return [null, open];
+  return [isListed(opened?.generationId) ? opened : { generationId: defaultId }, open];
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
+import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { FavoriteButton } from "@/components/favorite-button";
@@ -15,6 +16,9 @@ import type { LabRow } from "@shared/lab/lab";
 
 import { FinishedTake, PendingTake } from "./take";
 
+/** Above this text scale a row shows only the name, so that its waveform stays in view with it. */
+const LARGE_TEXT = 1.3;
+
 interface LabRowCardProps {
   row: LabRow;
   onVoiceChosen: () => void;
@@ -26,7 +30,7 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
     state.voices.find(({ id }) => id === row.voiceId),
   );
   const inUse = useStore(voices.store, ({ chosen }) => chosen.id === row.voiceId);
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { error, attempt } = useAttempt();
   const name = voice?.name ?? row.voiceNameSnapshot;
 
@@ -58,11 +62,17 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
   return (
     <Card style={[styles.card, inUse && chosen]} testID="lab-row">
       <View style={styles.voice}>
-        <VoiceSummary
-          name={name}
-          detail={voice ? describeVoice(voice) : "Voice deleted"}
-          testID="lab-row-name"
-        />
+        {voice && textScale > LARGE_TEXT ? (
+          <AppText variant="subheading" style={styles.name} testID="lab-row-name">
+            {name}
+          </AppText>
+        ) : (
+          <VoiceSummary
+            name={name}
+            detail={voice ? describeVoice(voice) : "Voice deleted"}
+            testID="lab-row-name"
+          />
+        )}
         {voice && <FavoriteButton voice={voice} onChange={handleFavorite} />}
       </View>
       {row.generationId ? (
@@ -78,5 +88,6 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
 const styles = StyleSheet.create({
   card: { paddingTop: space.md, paddingBottom: space.xs },
   voice: { flexDirection: "row", alignItems: "center", marginRight: -space.sm },
+  name: { flex: 1 },
   use: { flexShrink: 1, paddingHorizontal: 0 },
 });

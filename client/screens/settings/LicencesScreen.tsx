@@ -18,14 +18,14 @@ export function LicencesScreen({ navigation }: RootScreenProps<"Licences">): Rea
   );
 }
 
-function LicenceCard({ icon, title, credit, use, paragraphs }: Licence): ReactElement {
+function LicenceCard({ icon, title, credit, terms, use, paragraphs }: Licence): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <Card>
       <SettingButton
         icon={icon}
         title={title}
-        detail={credit}
+        detail={`${credit}\n${terms}`}
         chevron={open ? "up" : "down"}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
