@@ -6,9 +6,9 @@ import { useWideWindow } from "@/hooks/use-wide-window";
 
 import { AppPressable } from "./app-pressable";
 import { AppText } from "./app-text";
-import { Button } from "./button";
 import { Card, Divider } from "./card";
 import type { IconName } from "./icon";
+import { IconButton } from "./icon-button";
 import { IconDisc } from "./icon-disc";
 import { Overlay } from "./overlay";
 
@@ -67,21 +67,24 @@ export function ActionMenu({ subject, actions, onClose }: ActionMenuProps): Reac
       onDismiss={chosen ? () => finish(chosen) : undefined}
     >
       <Card style={styles.menu} onAccessibilityEscape={onClose} testID="action-menu">
-        <AppText variant="subheading" role="heading" numberOfLines={3}>
-          {subject}
-        </AppText>
+        <View style={styles.header}>
+          <AppText variant="subheading" role="heading" numberOfLines={2} style={styles.title}>
+            {subject}
+          </AppText>
+          <IconButton icon="x" label="Cancel" onPress={onClose} />
+        </View>
         <Divider />
         <ActionList
           actions={actions.map((action) => ({ ...action, onPress: () => handleChoose(action) }))}
         />
-        <Button title="Cancel" variant="secondary" compact onPress={onClose} />
       </Card>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: { width: "100%", maxWidth: 400, borderRadius: radius.dialog, padding: space.xl },
+  menu: { width: "100%", maxWidth: 400, borderRadius: radius.dialog },
+  header: { flexDirection: "row", alignItems: "center", gap: space.md },
   action: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 6 },
   title: { flex: 1 },
 });

@@ -1,4 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import Swipeable, {
   SwipeDirection,
@@ -17,7 +24,7 @@ import { Icon } from "./icon";
 const TILE_PITCH = 76;
 
 /** Opening a row closes the one before. */
-let openRow: SwipeableMethods | null = null;
+let openRow: RefObject<SwipeableMethods | null> | null = null;
 
 /** A mouse that lets go of a swipe also clicks what it held. A finger's press is cancelled. */
 function blockClicks(card: View): () => void {
@@ -50,8 +57,8 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
   }, [open]);
 
   function handleOpen(): void {
-    if (openRow !== row.current) openRow?.close();
-    openRow = row.current;
+    if (openRow !== row) openRow?.current?.close();
+    openRow = row;
     setOpen(true);
   }
 

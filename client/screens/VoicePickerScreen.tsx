@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
+import { AppText } from "@/components/app-text";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
-import { Section } from "@/components/section";
 import { VoiceOption } from "@/components/voice-option";
 import { space } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
@@ -18,11 +18,28 @@ function groupOf({ favorite, kind }: Voice): string {
   return kind === "builtin" ? "Built-in voices" : "Your voices";
 }
 
+interface Row {
+  group: string;
+  voices: Voice[];
+}
+
+/** Each group starts a row of its own. */
+function inRows(voices: Voice[], columns: number): Row[] {
+  const rows: Row[] = [];
+  for (const voice of voices) {
+    const last = rows.at(-1);
+    if (last?.group === groupOf(voice) && last.voices.length < columns) last.voices.push(voice);
+    else rows.push({ group: groupOf(voice), voices: [voice] });
+  }
+  return rows;
+}
+
 export function VoicePickerScreen({ navigation }: RootScreenProps<"VoicePicker">): ReactElement {
   const { voices } = useStudio();
   const { picker, chosen } = useStore(voices.store);
   const { error, attempt } = useAttempt();
-  const width = useWideWindow() ? "50%" : "100%";
+  const columns = useWideWindow() ? 2 : 1;
+  const rows = inRows(picker, columns);
 
   function handleChoose(voice: Voice): void {
     attempt("Your choice could not be saved", async () => {
@@ -36,34 +53,54 @@ export function VoicePickerScreen({ navigation }: RootScreenProps<"VoicePicker">
       title="Voice"
       onBack={navigation.goBack}
       footer={error ? <Notice tone="error" message={error} /> : null}
+      scrolls={false}
       testID="voice-picker-screen"
     >
-      <View role="radiogroup" aria-label="Voice" style={styles.groups}>
-        {[...new Set(picker.map(groupOf))].map((group) => (
-          <Section key={group} title={group}>
-            <View style={styles.grid}>
-              {picker
-                .filter((voice) => groupOf(voice) === group)
-                .map((voice) => (
-                  <View key={voice.id} style={[styles.cell, { width }]}>
-                    <VoiceOption
-                      voice={voice}
-                      role="radio"
-                      checked={voice.id === chosen.id}
-                      onPress={() => handleChoose(voice)}
-                    />
-                  </View>
-                ))}
+      <FlatList
+        role="radiogroup"
+        aria-label="Voice"
+        data={rows}
+        keyExtractor={(row) => row.voices[0].id}
+        renderItem={({ item: row, index }) => (
+          <>
+            {row.group !== rows[index - 1]?.group && (
+              <AppText
+                variant="overline"
+                color="secondary"
+                role="heading"
+                style={[styles.group, index > 0 && styles.laterGroup]}
+              >
+                {row.group}
+              </AppText>
+            )}
+            <View style={styles.row}>
+              {row.voices.map((voice) => (
+                <View key={voice.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+                  <VoiceOption
+                    voice={voice}
+                    role="radio"
+                    checked={voice.id === chosen.id}
+                    onPress={() => handleChoose(voice)}
+                  />
+                </View>
+              ))}
             </View>
-          </Section>
-        ))}
-      </View>
+          </>
+        )}
+        initialNumToRender={12}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: space.xxl },
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
+  // Takes back the cells' outer padding.
+  list: { marginHorizontal: -space.xs },
+  content: { paddingBottom: space.lg },
+  group: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  laterGroup: { paddingTop: space.xl },
+  row: { flexDirection: "row" },
   cell: { padding: space.xs },
 });

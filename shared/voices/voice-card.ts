@@ -36,7 +36,8 @@ const cardSchema = z.object({
   name: z.string().refine((name) => voiceNameProblem(name) === null),
   fingerprint: bytes.refine((fingerprint) => decodeFingerprint(fingerprint) !== null),
   picture: bytes.refine(isSmallJpeg).nullish(),
-  createdAt: z.iso.datetime({ offset: true }),
+  // Nothing depends on the date, so another spelling of it costs no voice.
+  createdAt: z.string(),
 });
 
 export function writeCard({ name, fingerprint, picture, createdAt }: VoiceCard): Uint8Array {

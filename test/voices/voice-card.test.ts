@@ -54,6 +54,11 @@ test.each([undefined, null])("the picture may be %s", (picture) => {
   expect(readCard(edited({ picture }))).toEqual({ ...card, picture: undefined });
 });
 
+test("a date that a tool has spelled another way costs no voice", () => {
+  const createdAt = "2027-01-01 12:00:00+0000";
+  expect(readCard(edited({ createdAt }))).toEqual({ ...card, createdAt });
+});
+
 describe("is no valid card", () => {
   const absurd = { ...decodeFingerprint(card.fingerprint)!, tone: new Float32Array(2048).fill(24) };
   test.each([
@@ -68,7 +73,7 @@ describe("is no valid card", () => {
     ["another version", edited({ version: 2 })],
     ["no name", edited({ name: " " })],
     ["a name of 41 characters", edited({ name: "a".repeat(41) })],
-    ["no date", edited({ createdAt: "yesterday" })],
+    ["no date", edited({ createdAt: undefined })],
     ["a fingerprint that is not base64", edited({ fingerprint: "not base64!" })],
     ["a short fingerprint", withFingerprint(card.fingerprint.subarray(1))],
     ["a long fingerprint", withFingerprint(Uint8Array.of(...card.fingerprint, 0))],

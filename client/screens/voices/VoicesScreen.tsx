@@ -105,7 +105,7 @@ export function VoicesScreen({ navigation }: TabScreenProps<"Voices">): ReactEle
           icon="mic-off"
           tone="error"
           title="Leave this recording?"
-          message="What you have recorded is not saved yet."
+          message="Anything that you have recorded will be lost."
           confirm={{ title: "Leave", onPress: () => replacePane(nextPane) }}
           closeTitle="Stay"
           onClose={() => setNextPane(null)}

@@ -23,10 +23,7 @@ interface Offered {
   favorite: RowAction;
 }
 
-export function actionsFor(
-  voice: Voice,
-  onAction: OnVoiceAction,
-): Offered {
+export function actionsFor(voice: Voice, onAction: OnVoiceAction): Offered {
   const action = (name: VoiceAction, title: string, icon: RowAction["icon"]): RowAction => ({
     title,
     icon,
@@ -51,7 +48,7 @@ export function actionsFor(
     : [action("choose-picture", "Add picture", "image")];
   return {
     menu: [use, favorite, rename, ...picture, record, share, remove],
-    tiles: [rename, record, share, remove],
+    tiles: [rename, record, { ...share, title: "Share" }, remove],
     favorite,
   };
 }

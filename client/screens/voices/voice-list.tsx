@@ -45,7 +45,11 @@ export function VoiceList(props: VoiceListProps): ReactElement {
   );
   const empty = (
     <Card style={styles.empty}>
-      <EmptyState icon="mic" title="No custom voices yet — record one" testID="no-custom-voices">
+      <EmptyState
+        icon="mic"
+        title={"No custom voices yet — record\u00a0one"}
+        testID="no-custom-voices"
+      >
         {buttons}
       </EmptyState>
     </Card>

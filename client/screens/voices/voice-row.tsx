@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { FavoriteButton } from "@/components/favorite-button";
@@ -18,9 +18,8 @@ const EDGE_COLORS: Record<VoiceKind, ColorName> = {
   builtin: "track",
 };
 
-/** The room that words need at normal text size, in points. With less, the buttons go below. */
-const WORDS_WIDTH = 120;
-const AVATAR_WIDTH = 52;
+/** In a narrower window, at normal text size, the menu's button goes under the star. */
+const ROOMY_WINDOW = 360;
 
 function detailOf({ description, kind, createdAt }: Voice): string {
   const date = new Date(createdAt).toLocaleDateString(undefined, { dateStyle: "medium" });
@@ -37,6 +36,7 @@ interface VoiceRowProps {
 export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactElement {
   const { voice, selected, onAction } = props;
   const { colors, textScale } = useTheme();
+  const roomy = useWindowDimensions().width >= ROOMY_WINDOW * textScale;
   const detail = detailOf(voice);
   const { tiles, favorite } = actionsFor(voice, onAction);
   const surface = {
@@ -51,11 +51,11 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
           label={`${voice.name}, ${detail}`}
           aria-current={selected === true}
           onPress={() => onAction(selected === null ? "menu" : "select", voice)}
-          style={[styles.summary, { flexBasis: AVATAR_WIDTH + WORDS_WIDTH * textScale }]}
+          style={styles.summary}
         >
           <VoiceSummary name={voice.name} detail={detail} testID="voice-name" />
         </AppPressable>
-        <View style={styles.buttons}>
+        <View style={roomy && styles.sideBySide}>
           <FavoriteButton voice={voice} onChange={() => onAction("favorite", voice)} />
           {selected === null && voice.kind !== "builtin" && (
             <AppPressable
@@ -75,9 +75,7 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "flex-end",
     overflow: "hidden",
     paddingLeft: space.lg,
     paddingRight: space.xs,
@@ -85,7 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   edge: { position: "absolute", top: 0, bottom: 0, left: 0, width: space.xs },
-  summary: { flexGrow: 1, flexShrink: 1, flexDirection: "row", paddingVertical: space.md },
-  buttons: { flexDirection: "row" },
+  summary: { flex: 1, flexDirection: "row", paddingVertical: space.md },
+  sideBySide: { flexDirection: "row" },
   more: { alignItems: "center", justifyContent: "center" },
 });
