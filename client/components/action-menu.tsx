@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   menu: { width: "100%", maxWidth: 400, borderRadius: radius.dialog },
   header: { flexDirection: "row", alignItems: "center", gap: space.md },
   action: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -14,15 +14,17 @@ export function describeVoice({ description, kind }: Voice): string {
 interface VoiceSummaryProps {
   name: string;
   detail: string;
+  /** Leaves the avatar out, where large text needs its room. */
+  wordsOnly?: boolean;
   /** Of the name. */
   testID?: string;
 }
 
 /** A voice's avatar, name and a line about it. It fills the row that it is put in. */
-export function VoiceSummary({ name, detail, testID }: VoiceSummaryProps): ReactElement {
+export function VoiceSummary({ name, detail, wordsOnly, testID }: VoiceSummaryProps): ReactElement {
   return (
     <View style={styles.summary}>
-      <VoiceAvatar name={name} />
+      {!wordsOnly && <VoiceAvatar name={name} />}
       <View style={styles.words}>
         <AppText variant="subheading" testID={testID}>
           {name}

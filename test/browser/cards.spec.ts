@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { measureJpeg } from "../../shared/media/jpeg-size";
 import { INVALID_CARD, readCard, writeCard } from "../../shared/voices/voice-card";
+import { babble } from "../metering/signals";
 import { photo, PLACE, quarters, withExif } from "../voices/photos";
 import { sampleCard } from "../voices/sample-card";
 import type { App } from "./support/app";
@@ -13,24 +14,20 @@ import {
   pickCard,
   pickFile,
 } from "./support/cards";
-import { expect, test } from "./support/fixtures";
+import { expect, openLevelCheck, record, test } from "./support/microphone";
+import { shareAudio } from "./support/studio";
 
 const CLONE = "test/fixtures/release-1/clone.voicecard";
-
-async function download(app: App, button: string) {
-  const started = app.page.waitForEvent("download");
-  await app.button(button).click();
-  const file = await started;
-  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
-}
 
 async function shareCard(app: App, name: string) {
   await app.page.getByTestId("tab-voices").click();
   await chooseAction(app, name, "Share card");
   await expect(app.page.getByTestId("share-card")).toContainText("the speaker's consent");
-  const card = await download(app, "Share");
+  const download = app.page.waitForEvent("download");
+  await app.button("Share").click();
+  const file = await download;
   await expect(app.page.getByTestId("share-card")).toHaveCount(0);
-  return card;
+  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
 
 async function speakAtSeed42(app: App) {
@@ -38,15 +35,14 @@ async function speakAtSeed42(app: App) {
   await app.page.getByTestId("seed").fill("42");
   await app.button("Generate").click();
   await expect(app.page.getByTestId("result-rtf")).toBeVisible({ timeout: 120_000 });
-  const { bytes } = await download(app, "Share M4A");
+  const { bytes } = await shareAudio(app);
   await app.button("Back").click();
   return bytes;
 }
 
-async function roundTrip(app: App, file: Uint8Array) {
-  const { name } = readCard(file);
+async function roundTrip(app: App, name: string, addVoice: () => Promise<void>) {
   const builtin = await speakAtSeed42(app);
-  await importCard(app, file);
+  await addVoice();
   await chooseAction(app, name, "Use this voice");
   const original = await speakAtSeed42(app);
   expect(original.equals(builtin)).toBe(false);
@@ -64,13 +60,22 @@ async function roundTrip(app: App, file: Uint8Array) {
   expect(Object.keys(await app.files()).filter((path) => path.endsWith("card"))).toEqual([]);
 }
 
-test("acceptance 8: card round-trip", async ({ readyApp }) => {
-  await roundTrip(readyApp, writeCard(sampleCard("Ada")));
+test("acceptance 8: card round-trip", async ({ readyApp, microphone, page }) => {
+  microphone.hear(babble(10, -20));
+  await roundTrip(readyApp, "Ada", async () => {
+    await openLevelCheck(readyApp);
+    await record(readyApp, 6);
+    await readyApp.button("Save").click();
+    await page.getByTestId("new-voice-name").fill("Ada");
+    await readyApp.button("Save voice").click();
+    await expect(page.getByTestId("voice-row").first()).toContainText("AdaRecorded");
+  });
 });
 
 test("acceptance 8: card round-trip, on the real engine", async ({ realApp }) => {
   test.slow();
-  await roundTrip(realApp, readFileSync(CLONE));
+  const clone = readFileSync(CLONE);
+  await roundTrip(realApp, readCard(clone).name, () => importCard(realApp, clone));
 });
 
 test("acceptance 9: bad card", async ({ readyApp, page }) => {

@@ -1,10 +1,11 @@
 import type { Locator } from "@playwright/test";
 
 import { BUILTIN_VOICES } from "../../shared/voices/builtin-voices";
+import { babble } from "../metering/signals";
 import { photo } from "../voices/photos";
 import type { App } from "./support/app";
 import { chooseAction, deleteVoice, importVoice, pickFile } from "./support/cards";
-import { expect, test } from "./support/fixtures";
+import { consent, expect, test, waitForTimer } from "./support/microphone";
 
 const LONG_NAME = "Wilhelmina Featherstonehaugh of Nantwich";
 const BUILTIN_NAMES = BUILTIN_VOICES.map(({ name }) => name);
@@ -162,4 +163,32 @@ test("on a tablet the voice stands beside the list, with the menu's actions", as
   await readyApp.button("Delete").click();
   await page.getByTestId("delete-voice").getByRole("button", { name: "Delete" }).click();
   await expect(detail.getByRole("heading")).toHaveText("Linnet");
+});
+
+test("a take in the pane outlasts resizing and a stray tap on the list", async ({
+  readyApp,
+  microphone,
+  page,
+}) => {
+  microphone.hear(babble(10, -20));
+  await page.setViewportSize(TABLET);
+  await importVoice(readyApp, "Ada");
+  await readyApp.button("Re-record").click();
+  await consent(readyApp);
+  await readyApp.button("Record").click();
+  await waitForTimer(readyApp, 1);
+
+  await page.setViewportSize({ width: 600, height: 820 });
+  await expect(page.getByTestId("voice-list")).toBeHidden();
+  await waitForTimer(readyApp, 6);
+  await readyApp.button("Stop").click();
+  await page.setViewportSize(TABLET);
+  await readyApp.button(/^Lark,/).click();
+  await readyApp.button("Stay").click();
+  expect((await microphone.uses()).opened).toBe(1);
+
+  await readyApp.button("Save").click();
+  await readyApp.button("Save voice").click();
+  await expect(page.getByTestId("voice-detail").getByRole("heading")).toHaveText("Ada");
+  await expectOwnVoices(readyApp, ["Ada"]);
 });

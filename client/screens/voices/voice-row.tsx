@@ -20,10 +20,13 @@ const EDGE_COLORS: Record<VoiceKind, ColorName> = {
 
 /** In a narrower window, at normal text size, the menu's button goes under the star. */
 const ROOMY_WINDOW = 360;
+/** In a narrower one, likewise, a list beside a pane has no room for avatars. */
+const ROOMY_PANES = 640;
 
 function detailOf({ description, kind, createdAt }: Voice): string {
   const date = new Date(createdAt).toLocaleDateString(undefined, { dateStyle: "medium" });
-  return description ?? `${kind === "imported" ? "Imported" : "Recorded"} ${date}`;
+  const unbroken = date.replaceAll(" ", "\u00a0");
+  return description ?? `${kind === "imported" ? "Imported" : "Recorded"} ${unbroken}`;
 }
 
 interface VoiceRowProps {
@@ -36,7 +39,7 @@ interface VoiceRowProps {
 export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactElement {
   const { voice, selected, onAction } = props;
   const { colors, textScale } = useTheme();
-  const roomy = useWindowDimensions().width >= ROOMY_WINDOW * textScale;
+  const room = useWindowDimensions().width / textScale;
   const detail = detailOf(voice);
   const { tiles, favorite } = actionsFor(voice, onAction);
   const surface = {
@@ -53,9 +56,14 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
           onPress={() => onAction(selected === null ? "menu" : "select", voice)}
           style={styles.summary}
         >
-          <VoiceSummary name={voice.name} detail={detail} testID="voice-name" />
+          <VoiceSummary
+            name={voice.name}
+            detail={detail}
+            wordsOnly={selected !== null && room < ROOMY_PANES}
+            testID="voice-name"
+          />
         </AppPressable>
-        <View style={roomy && styles.sideBySide}>
+        <View style={room >= ROOMY_WINDOW && styles.sideBySide}>
           <FavoriteButton voice={voice} onChange={() => onAction("favorite", voice)} />
           {selected === null && voice.kind !== "builtin" && (
             <AppPressable
