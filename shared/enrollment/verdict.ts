@@ -4,7 +4,7 @@ import { findSpeech, isSilent, noiseFloorDb } from "../metering/speech";
 
 export const SHORTEST_TAKE_MS = 5000;
 export const LONGEST_TAKE_MS = 30_000;
-const MOST_CLIPPED_SHARE = 0.1;
+export const MOST_CLIPPED_SHARE = 0.1;
 /** More than a cough has. */
 const LEAST_VOICED_FRAMES = framesIn(500);
 
@@ -29,19 +29,30 @@ export interface Verdict {
   clippedShare: number;
 }
 
+/** Which rules a take breaks. The first that it breaks is the one to tell of. */
+export function faultsOf({
+  durationMs,
+  speechDb,
+  clippedShare,
+}: Omit<Verdict, "refusal">): Record<Exclude<Refusal, "silent">, boolean> {
+  return {
+    short: durationMs < SHORTEST_TAKE_MS,
+    clipping: clippedShare > MOST_CLIPPED_SHARE,
+    noSpeech: speechDb === null,
+    quiet: speechDb !== null && speechDb < GOOD_DB,
+  };
+}
+
 export function judgeTake(frames: readonly Frame[]): Verdict {
-  const durationMs = frames.length * FRAME_MS;
-  const clippedShare = frames.filter(clips).length / Math.max(1, frames.length);
   const speech = findSpeech(frames, noiseFloorDb(frames));
-  const speechDb = speech.voicedCount >= LEAST_VOICED_FRAMES ? meanLevelDb(speech.frames) : null;
-
-  function findRefusal(): Refusal | null {
-    if (durationMs < SHORTEST_TAKE_MS) return "short";
-    if (frames.every(isSilent)) return "silent";
-    if (clippedShare > MOST_CLIPPED_SHARE) return "clipping";
-    if (speechDb === null) return "noSpeech";
-    return speechDb < GOOD_DB ? "quiet" : null;
-  }
-
-  return { refusal: findRefusal(), durationMs, speechDb, clippedShare };
+  const measures = {
+    durationMs: frames.length * FRAME_MS,
+    speechDb: speech.voicedCount >= LEAST_VOICED_FRAMES ? meanLevelDb(speech.frames) : null,
+    clippedShare: frames.filter(clips).length / Math.max(1, frames.length),
+  };
+  const faults = Object.entries(faultsOf(measures)) as [Refusal, boolean][];
+  const refusal = faults.find(([, broken]) => broken)?.[0] ?? null;
+  // Mostly silence is a microphone that a call took away, and reading louder will not help.
+  const dead = refusal === "noSpeech" && frames.filter(isSilent).length > frames.length / 2;
+  return { ...measures, refusal: dead ? "silent" : refusal };
 }

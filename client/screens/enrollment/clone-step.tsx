@@ -51,7 +51,7 @@ export function CloneStep({ enrollment, header, job, offersDraft }: CloneStepPro
         <AppText variant="small" color="secondary" centered>
           {queued
             ? "It starts as soon as the speech ahead of it is made."
-            : "Hushwren is removing the noise and fitting a fingerprint, all on this device. Keep the app open."}
+            : "Removing the noise and fitting a fingerprint, all on this device. Keep the app open."}
         </AppText>
       </NavyCard>
       {offersDraft && (

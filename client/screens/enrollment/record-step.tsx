@@ -10,6 +10,7 @@ import { MeterCard } from "./meter/meter-card";
 import { PassageCard } from "./passage-card";
 import { RecordButton } from "./record-button";
 import { StepScreen, type StepProps } from "./step-screen";
+import { TakeReport } from "./take-report";
 
 /** A shorter take is accepted, but holds too few sounds for the best likeness. */
 const AMPLE_TAKE_MS = 15_000;
@@ -49,15 +50,14 @@ export function RecordStep({ enrollment, header }: StepProps): ReactElement {
   return (
     <StepScreen {...header} step={2} footer={footer}>
       <MeterCard recorder={recorder} status={status} />
-      {outcome ? (
+      {outcome && (
         <Notice
           tone={outcome.accepted ? "good" : "error"}
           message={outcome.message}
           testID="take-message"
         />
-      ) : (
-        <PassageCard />
       )}
+      {status.phase === "judged" ? <TakeReport verdict={status.verdict} /> : <PassageCard />}
     </StepScreen>
   );
 }

@@ -65,7 +65,7 @@ export function SaveStep({
             error={tried || name.trim() ? problem : null}
             onChangeText={setName}
             onSubmitEditing={handleSave}
-            testID="voice-name"
+            testID="new-voice-name"
           />
         )}
       </Card>

@@ -21,7 +21,7 @@ export function StoppedStep({
   useAnnouncement(message);
   const next = offersDraft
     ? "You can keep the voice as fitted so far, or record again."
-    : "The recording has been erased, so record it again.";
+    : "The recording has been erased.";
   const footer = (
     <>
       {offersDraft && <Button title="Keep it as it is" onPress={enrollment.keepDraft} />}
@@ -39,7 +39,7 @@ export function StoppedStep({
         icon="alert-triangle"
         tone={offersDraft ? "warning" : "error"}
         title={offersDraft ? "The voice is not finished" : "No voice was made"}
-        message={`${message}\n\n${next}`}
+        message={`${message.replace(/\.?$/, ".")} ${next}`}
         testID="clone-stopped"
       />
     </StepScreen>

@@ -46,7 +46,7 @@ function Level({ recorder, status }: MeterProps): ReactElement {
   const db = isLive(status) ? nowDb : takeDb;
   return (
     <AppText variant="headline" tabular maxScale={FIGURE_SCALE} testID="level">
-      {db === null ? "—" : formatDb(db)}
+      {db === null ? "—" : formatDb(Math.floor(db))}
       <AppText variant="control" color="secondary" maxScale={0.85}>
         {" dBFS"}
       </AppText>

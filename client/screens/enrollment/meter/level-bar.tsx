@@ -26,10 +26,12 @@ const SEGMENT_HEIGHT = 20;
 const MARKER_WIDTH = 3;
 /** One for each decibel. */
 const SEGMENTS = -SCALE_DB;
-const UNLIT_OPACITY = 0.24;
+const UNLIT_OPACITY = 0.28;
 
 const LABELS: AxisLabel[] = [
-  ...[SCALE_DB, GOOD_DB, LOUD_DB, 0].map((db) => ({ text: formatDb(db), at: scalePosition(db) })),
+  ...[SCALE_DB, GOOD_DB].map((db) => ({ text: formatDb(db), at: scalePosition(db) })),
+  { text: formatDb(LOUD_DB), at: scalePosition(LOUD_DB), color: "warning" },
+  { text: "0", at: 1, color: "error" },
   { text: "Quiet", at: scalePosition((SCALE_DB + GOOD_DB) / 2) },
   { text: "Good", at: scalePosition((GOOD_DB + LOUD_DB) / 2), color: "good" },
 ];
@@ -69,8 +71,8 @@ export function LevelBar({ meter, live, width }: LevelBarProps): ReactElement {
   const { text, error } = useTheme().colors;
   const needles = useNeedles(meter, live);
 
-  // A window slides one way and the lit segments in it the other, so that nothing is laid out anew.
-  const window = useAnimatedStyle(() => ({
+  // An opening slides one way and the lit segments in it the other, so that nothing is laid out anew.
+  const opening = useAnimatedStyle(() => ({
     transform: [{ translateX: (scalePosition(needles.get().barDb) - 1) * width }],
   }));
   const lit = useAnimatedStyle(() => ({
@@ -89,7 +91,7 @@ export function LevelBar({ meter, live, width }: LevelBarProps): ReactElement {
     <View aria-hidden style={styles.bar}>
       <View style={styles.track} testID="level-track">
         <Segments width={width} opacity={UNLIT_OPACITY} />
-        <Animated.View style={[styles.window, window]} testID="level-bar">
+        <Animated.View style={[styles.opening, opening]} testID="level-bar">
           <Animated.View style={lit}>
             <Segments width={width} />
           </Animated.View>
@@ -104,6 +106,6 @@ export function LevelBar({ meter, live, width }: LevelBarProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { gap: space.xs / 2 },
   track: { height: HEIGHT, overflow: "hidden" },
-  window: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+  opening: { ...StyleSheet.absoluteFill, overflow: "hidden" },
   marker: { position: "absolute", width: MARKER_WIDTH, height: HEIGHT, borderRadius: radius.pill },
 });

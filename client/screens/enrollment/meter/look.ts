@@ -11,8 +11,8 @@ export const BAND_COLORS: Record<Band, ColorName> = {
 /** The meter's words grow only this far, so that large text leaves room for the passage. */
 export const MAX_TEXT_SCALE = 1.25;
 
-/** "−20", with a true minus sign. */
-export const formatDb = (db: number): string => String(Math.round(db)).replace("-", "−");
+/** Whole decibels as "−20", with a true minus sign. */
+export const formatDb = (db: number): string => String(db).replace("-", "−");
 
 /** An upright stroke about the middle of `height`. With no length its round caps draw a dot. */
 export function strokePath(x: number, length: number, height: number): string {
