@@ -41,7 +41,7 @@ test("entries come newest first, a swipe deletes one, and the rest survive a res
   await openHistory(readyApp);
   await expect(texts(readyApp)).toHaveText(["Third time", "Second wind", "First light"]);
   await expect(page.getByTestId("history-open").first()).toHaveAccessibleName(
-    /^Linnet, Third time, 0\.6 s, .*\d{4}/,
+    /^Linnet, 0\.6 s, Third time, .*\d{4}/,
   );
 
   const { x, y, width, height } = (await page.getByTestId("history-row").nth(1).boundingBox())!;

@@ -58,7 +58,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
             style={[styles.edge, { backgroundColor: colors[fromLab ? "good" : "accentLine"] }]}
           />
           <AppPressable
-            label={[entry.voiceNameSnapshot, text, duration, made].join(", ")}
+            label={[entry.voiceNameSnapshot, duration, text, made].join(", ")}
             accessibilityHint="Opens the result"
             aria-current={selected}
             onPress={() => onOpen(entry.id)}

@@ -1,5 +1,11 @@
 import { useRef, useState, type ReactElement } from "react";
-import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from "react-native";
+import {
+  Keyboard,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/button";
@@ -7,7 +13,9 @@ import { EmptyState } from "@/components/empty-state";
 import { ListDetail } from "@/components/list-detail";
 import { Screen } from "@/components/screen";
 import { SettingsButton } from "@/components/settings-button";
+import { sizes } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
+import { useTheme } from "@/contexts/theme-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useWideWindow } from "@/hooks/use-wide-window";
 import type { TabScreenProps } from "@/navigation/routes";
@@ -30,6 +38,10 @@ export function LabScreen({ navigation }: TabScreenProps<"Lab">): ReactElement {
   );
   const starting = useAttempt();
   const wide = useWideWindow();
+  const { width } = useWindowDimensions();
+  const { textScale } = useTheme();
+  // With large text, an upright tablet has room for one column only.
+  const hasPane = wide && width >= sizes.wideWindow * textScale;
   useFinishSignal(session);
 
   // Each run has a view of its own, which is scrolled to once, when it is first laid out.
@@ -76,26 +88,29 @@ export function LabScreen({ navigation }: TabScreenProps<"Lab">): ReactElement {
     />
   );
 
+  const form = (
+    <Screen
+      title="Voice Lab"
+      actions={<SettingsButton />}
+      footer={footer}
+      scrollRef={hasPane ? undefined : scroller}
+      testID="lab-screen"
+    >
+      <LabForm
+        text={text}
+        onChangeText={handleChangeText}
+        textError={starting.error}
+        typedSeed={typedSeed}
+        onChangeSeed={setTypedSeed}
+      />
+      {!hasPane && results}
+    </Screen>
+  );
+  if (wide && !hasPane) return form;
+
   return (
     <ListDetail
-      list={
-        <Screen
-          title="Voice Lab"
-          actions={<SettingsButton />}
-          footer={footer}
-          scrollRef={wide ? undefined : scroller}
-          testID="lab-screen"
-        >
-          <LabForm
-            text={text}
-            onChangeText={handleChangeText}
-            textError={starting.error}
-            typedSeed={typedSeed}
-            onChangeSeed={setTypedSeed}
-          />
-          {!wide && results}
-        </Screen>
-      }
+      list={form}
       detail={
         <Screen scrollRef={scroller}>
           {results ?? (

@@ -88,6 +88,6 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
 const styles = StyleSheet.create({
   card: { paddingTop: space.md, paddingBottom: space.xs },
   voice: { flexDirection: "row", alignItems: "center", marginRight: -space.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   use: { flexShrink: 1, paddingHorizontal: 0 },
 });
