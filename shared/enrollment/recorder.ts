@@ -27,6 +27,9 @@ export type RecorderStatus =
 export const isLive = ({ phase }: RecorderStatus): boolean =>
   phase === "checking" || phase === "recording";
 
+export const hasEnded = ({ phase }: RecorderStatus): boolean =>
+  phase === "judged" || phase === "interrupted";
+
 export interface RecorderState {
   status: RecorderStatus;
   /** The take so far. They stay after it ends, until the next level check. */

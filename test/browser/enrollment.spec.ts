@@ -128,13 +128,19 @@ test.describe("with a slow engine", () => {
     expect(await fingerprintOf(readyApp, "Mine")).not.toEqual(old);
   });
 
-  test("cloning is queued behind speech, and leaving saves nothing", async ({ readyApp, page }) => {
+  test("cloning is queued behind speech, and cancelling or leaving saves nothing", async ({
+    readyApp,
+    page,
+  }) => {
     await page.getByTestId("text").fill("The wren sings.\n\n".repeat(40));
     await readyApp.button("Generate").click();
     await openLevelCheck(readyApp);
     await record(readyApp, 5);
     await readyApp.button("Save").click();
     await expect(page.getByTestId("clone-state")).toHaveText("Queued");
+    await readyApp.button("Cancel").click();
+    await readyApp.button("Start over").click();
+    await record(readyApp, 5);
     await readyApp.button("Back").click();
     await readyApp.button("Leave").click();
     await expect(page.getByTestId("no-custom-voices")).toBeVisible();

@@ -5,7 +5,6 @@ import { useStore } from "zustand";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { NavyCard } from "@/components/navy-card";
-import { Notice } from "@/components/notice";
 import { ProgressRing } from "@/components/progress-ring";
 import { brand, space } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -13,6 +12,7 @@ import { toPercent } from "@/lib/format";
 import type { Job } from "@shared/speech/job";
 
 import { StepScreen, type StepProps } from "./step-screen";
+import { useStartOver } from "./use-start-over";
 
 interface CloneStepProps extends StepProps {
   job: Job<Uint8Array>;
@@ -23,6 +23,10 @@ export function CloneStep({ enrollment, header, job, offersDraft }: CloneStepPro
   const { state, progress } = useStore(job.store);
   const queued = state === "queued";
   const title = queued ? "Queued" : "Making the voice";
+  const doing = offersDraft
+    ? "It paused while you were away. Let it finish, or keep the voice as fitted so far."
+    : "Removing the noise and fitting a fingerprint, all on this device. Keep the app open.";
+  const startOver = useStartOver(enrollment);
   useAnnouncement(title);
 
   const footer = (
@@ -30,37 +34,32 @@ export function CloneStep({ enrollment, header, job, offersDraft }: CloneStepPro
       {offersDraft && (
         <Button title="Keep it as it is" variant="tinted" onPress={enrollment.keepDraft} />
       )}
-      <Button title="Cancel" variant="secondary" haptic="none" onPress={enrollment.recordAgain} />
+      <Button title="Cancel" variant="secondary" onPress={startOver.ask} />
     </>
   );
 
   return (
-    <StepScreen {...header} step={3} footer={footer}>
-      <NavyCard style={styles.card}>
-        <ProgressRing label="Making the voice" fraction={progress} size={148}>
-          <AppText variant="hero" tabular maxScale={1.2} testID="clone-progress">
-            {toPercent(progress)}%
+    <>
+      <StepScreen {...header} step={3} footer={footer}>
+        <NavyCard style={styles.card}>
+          <ProgressRing label="Making the voice" fraction={progress} size={148}>
+            <AppText variant="hero" tabular maxScale={1.2} testID="clone-progress">
+              {toPercent(progress)}%
+            </AppText>
+          </ProgressRing>
+          <View style={styles.title}>
+            <ActivityIndicator color={brand.gold[0]} aria-hidden />
+            <AppText variant="heading" role="heading" style={styles.words} testID="clone-state">
+              {title}
+            </AppText>
+          </View>
+          <AppText variant="small" color="secondary" centered>
+            {queued ? "It starts as soon as the speech ahead of it is made." : doing}
           </AppText>
-        </ProgressRing>
-        <View style={styles.title}>
-          <ActivityIndicator color={brand.gold[0]} aria-hidden />
-          <AppText variant="heading" role="heading" style={styles.words} testID="clone-state">
-            {title}
-          </AppText>
-        </View>
-        <AppText variant="small" color="secondary" centered>
-          {queued
-            ? "It starts as soon as the speech ahead of it is made."
-            : "Removing the noise and fitting a fingerprint, all on this device. Keep the app open."}
-        </AppText>
-      </NavyCard>
-      {offersDraft && (
-        <Notice
-          tone="accent"
-          message="The work paused while you were away, and is going on. You can also keep the voice as fitted so far."
-        />
-      )}
-    </StepScreen>
+        </NavyCard>
+      </StepScreen>
+      {startOver.dialog}
+    </>
   );
 }
 

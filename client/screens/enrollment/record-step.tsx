@@ -11,6 +11,7 @@ import { PassageCard } from "./passage-card";
 import { RecordButton } from "./record-button";
 import { StepScreen, type StepProps } from "./step-screen";
 import { TakeReport } from "./take-report";
+import { useStartOver } from "./use-start-over";
 
 /** A shorter take is accepted, but holds too few sounds for the best likeness. */
 const AMPLE_TAKE_MS = 15_000;
@@ -32,6 +33,7 @@ export function RecordStep({ enrollment, header }: StepProps): ReactElement {
   const { recorder } = enrollment;
   const status = useStore(recorder.store, (state) => state.status);
   const outcome = outcomeOf(status);
+  const startOver = useStartOver(enrollment);
 
   const footer = outcome ? (
     <ButtonPair
@@ -39,7 +41,7 @@ export function RecordStep({ enrollment, header }: StepProps): ReactElement {
         title: outcome.accepted ? "Record again" : "Try again",
         variant: outcome.accepted ? "secondary" : "primary",
         haptic: "none",
-        onPress: enrollment.recordAgain,
+        onPress: outcome.accepted ? startOver.ask : enrollment.recordAgain,
       }}
       right={{ title: "Save", disabled: !outcome.accepted, onPress: enrollment.clone }}
     />
@@ -48,16 +50,19 @@ export function RecordStep({ enrollment, header }: StepProps): ReactElement {
   );
 
   return (
-    <StepScreen {...header} step={2} footer={footer}>
-      <MeterCard recorder={recorder} status={status} />
-      {outcome && (
-        <Notice
-          tone={outcome.accepted ? "good" : "error"}
-          message={outcome.message}
-          testID="take-message"
-        />
-      )}
-      {status.phase === "judged" ? <TakeReport verdict={status.verdict} /> : <PassageCard />}
-    </StepScreen>
+    <>
+      <StepScreen {...header} step={2} footer={footer}>
+        <MeterCard recorder={recorder} status={status} />
+        {outcome && (
+          <Notice
+            tone={outcome.accepted ? "good" : "error"}
+            message={outcome.message}
+            testID="take-message"
+          />
+        )}
+        {status.phase === "judged" ? <TakeReport verdict={status.verdict} /> : <PassageCard />}
+      </StepScreen>
+      {startOver.dialog}
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import type { ColorName } from "@/constants/theme";
 
-import { MAX_TEXT_SCALE } from "./look";
+import { FIGURE_SCALE } from "./look";
 
 const LABEL_WIDTH = 48;
 
@@ -19,7 +19,7 @@ export function AxisLabels({ labels }: { labels: AxisLabel[] }): ReactElement {
   return (
     <View>
       {/* Gives the row the height of a line, which Dynamic Type may have changed. */}
-      <AppText variant="caption" maxScale={MAX_TEXT_SCALE}>
+      <AppText variant="caption" maxScale={FIGURE_SCALE}>
         {"\u00A0"}
       </AppText>
       {labels.map(({ text, at, color = "secondary" }) => (
@@ -27,7 +27,7 @@ export function AxisLabels({ labels }: { labels: AxisLabel[] }): ReactElement {
           key={text}
           variant="caption"
           color={color}
-          maxScale={MAX_TEXT_SCALE}
+          maxScale={FIGURE_SCALE}
           style={[
             styles.label,
             at === 0 || at === 1

@@ -7,13 +7,13 @@ import { Icon, type IconName } from "@/components/icon";
 import { space, typeScale, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { RecorderStatus } from "@shared/enrollment/recorder";
+import { hasEnded, type RecorderStatus } from "@shared/enrollment/recorder";
 import type { Refusal } from "@shared/enrollment/verdict";
 import type { Advice } from "@shared/metering/coach";
 import type { Meter } from "@shared/metering/meter";
 
-import { MAX_TEXT_SCALE } from "./look";
-
+/** The line grows only this far, so that large text leaves room for the passage. */
+const MAX_TEXT_SCALE = 1.25;
 const ICON_SIZE = 20;
 /** The longest line, in points at normal size. */
 const LONGEST_LINE = 228;
@@ -70,7 +70,7 @@ export function CoachingLine({ meter, status, width }: CoachingLineProps): React
 
   // Room for the longest advice, so that the passage does not jump while it is being read.
   const scale = Math.min(useTheme().textScale, MAX_TEXT_SCALE);
-  const lines = LONGEST_LINE * scale > width - ICON_SIZE - space.sm ? 2 : 1;
+  const lines = !hasEnded(status) && LONGEST_LINE * scale > width - ICON_SIZE - space.sm ? 2 : 1;
   return (
     <View style={[styles.line, { minHeight: lines * scale * typeScale.control.lineHeight }]}>
       <Icon name={icon} color={color} size={ICON_SIZE} />

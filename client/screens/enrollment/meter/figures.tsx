@@ -6,26 +6,24 @@ import { AppText } from "@/components/app-text";
 import { radius, space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import { formatClock } from "@/lib/format";
-import { isLive, type Recorder, type RecorderStatus } from "@shared/enrollment/recorder";
+import { hasEnded, isLive, type Recorder, type RecorderStatus } from "@shared/enrollment/recorder";
 import { FRAME_MS } from "@shared/metering/frames";
 
-import { formatDb } from "./look";
-
-/** Three figures share one row, which has no room to wrap. */
-const FIGURE_SCALE = 1.1;
+import { FIGURE_SCALE, formatDb } from "./look";
 
 export interface MeterProps {
   recorder: Recorder;
   status: RecorderStatus;
 }
 
-function Timer({ recorder, status: { phase } }: MeterProps): ReactElement {
+function Timer({ recorder, status }: MeterProps): ReactElement {
   const { colors } = useTheme();
   const clock = useStore(recorder.store, ({ frames }) => formatClock(frames.length * FRAME_MS));
-  const begun = phase === "recording" || phase === "judged" || phase === "interrupted";
+  const recording = status.phase === "recording";
+  const begun = recording || hasEnded(status);
   return (
     <View style={styles.timer}>
-      {phase === "recording" && <View style={[styles.dot, { backgroundColor: colors.error }]} />}
+      {recording && <View style={[styles.dot, { backgroundColor: colors.error }]} />}
       <AppText
         variant={begun ? "headline" : "control"}
         color={begun ? "text" : "secondary"}

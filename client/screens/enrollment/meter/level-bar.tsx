@@ -18,11 +18,12 @@ import {
 import type { Meter } from "@shared/metering/meter";
 
 import { AxisLabels, type AxisLabel } from "./axis-labels";
-import { BAND_COLORS, formatDb, strokePath } from "./look";
+import { BAND_COLORS, formatDb, growthAt, strokePath } from "./look";
 import { useNeedles } from "./use-needles";
 
 const HEIGHT = 28;
-const SEGMENT_HEIGHT = 20;
+/** The marker stands out this far beyond the segments. */
+const OVERHANG = 4;
 const MARKER_WIDTH = 3;
 /** One for each decibel. */
 const SEGMENTS = -SCALE_DB;
@@ -32,21 +33,22 @@ const LABELS: AxisLabel[] = [
   ...[SCALE_DB, GOOD_DB].map((db) => ({ text: formatDb(db), at: scalePosition(db) })),
   { text: formatDb(LOUD_DB), at: scalePosition(LOUD_DB), color: "warning" },
   { text: "0", at: 1, color: "error" },
-  { text: "Quiet", at: scalePosition((SCALE_DB + GOOD_DB) / 2) },
+  { text: "Quiet", at: scalePosition((SCALE_DB + GOOD_DB) / 2 + 1) },
   { text: "Good", at: scalePosition((GOOD_DB + LOUD_DB) / 2), color: "good" },
 ];
 
 function Segments({ width, opacity = 1 }: { width: number; opacity?: number }): ReactElement {
   const { colors } = useTheme();
+  const height = HEIGHT * growthAt(width);
   const pitch = width / SEGMENTS;
   const strokeWidth = 0.6 * pitch;
   const pathOf = (band: Band): string =>
     Array.from({ length: SEGMENTS }, (_, index) => index + 0.5)
       .filter((at) => bandOf({ rmsDb: SCALE_DB + at, peakDb: SCALE_DB }) === band)
-      .map((at) => strokePath(at * pitch, SEGMENT_HEIGHT - strokeWidth, HEIGHT))
+      .map((at) => strokePath(at * pitch, height - 2 * OVERHANG - strokeWidth, height))
       .join("");
   return (
-    <Svg width={width} height={HEIGHT} style={{ opacity }}>
+    <Svg width={width} height={height} style={{ opacity }}>
       {BANDS.map((band) => (
         <Path
           key={band}
@@ -105,7 +107,7 @@ export function LevelBar({ meter, live, width }: LevelBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { gap: space.xs / 2 },
-  track: { height: HEIGHT, overflow: "hidden" },
+  track: { overflow: "hidden" },
   opening: { ...StyleSheet.absoluteFill, overflow: "hidden" },
-  marker: { position: "absolute", width: MARKER_WIDTH, height: HEIGHT, borderRadius: radius.pill },
+  marker: { position: "absolute", width: MARKER_WIDTH, height: "100%", borderRadius: radius.pill },
 });

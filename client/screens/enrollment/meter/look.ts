@@ -8,8 +8,11 @@ export const BAND_COLORS: Record<Band, ColorName> = {
   clipping: "error",
 };
 
-/** The meter's words grow only this far, so that large text leaves room for the passage. */
-export const MAX_TEXT_SCALE = 1.25;
+/** The most that text grows where several figures share a row, which has no room to wrap. */
+export const FIGURE_SCALE = 1.1;
+
+/** How much taller than on a phone the bar and the strip are drawn, at this width. */
+export const growthAt = (width: number): number => Math.min(1.6, Math.max(1, width / 330));
 
 /** Whole decibels as "−20", with a true minus sign. */
 export const formatDb = (db: number): string => String(db).replace("-", "−");

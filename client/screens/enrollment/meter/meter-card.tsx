@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { NavyCard } from "@/components/navy-card";
 import { space } from "@/constants/theme";
-import { isLive } from "@shared/enrollment/recorder";
+import { hasEnded, isLive } from "@shared/enrollment/recorder";
 
 import { CoachingLine } from "./coaching-line";
 import { Figures, type MeterProps } from "./figures";
@@ -18,7 +18,9 @@ export function MeterCard({ recorder, status }: MeterProps): ReactElement {
       <View style={styles.parts} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <Figures recorder={recorder} status={status} />
         <TakeStrip recorder={recorder} width={width} />
-        <LevelBar meter={recorder.meter} live={isLive(status)} width={width} />
+        {!hasEnded(status) && (
+          <LevelBar meter={recorder.meter} live={isLive(status)} width={width} />
+        )}
         <CoachingLine meter={recorder.meter} status={status} width={width} />
       </View>
     </NavyCard>

@@ -16,11 +16,11 @@ import { framesIn } from "@shared/metering/frames";
 import { COLUMN_FRAMES, stripColumns } from "@shared/metering/strip";
 
 import { AxisLabels } from "./axis-labels";
-import { BAND_COLORS, strokePath } from "./look";
+import { BAND_COLORS, growthAt, strokePath } from "./look";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const HEIGHT = 36;
+const heightAt = (width: number): number => 40 * growthAt(width);
 const COLUMNS = framesIn(LONGEST_TAKE_MS) / COLUMN_FRAMES;
 /** A path that draws nothing. An empty one is not taken as a change. */
 const NOTHING = "M0 0";
@@ -46,9 +46,9 @@ function usePaths({ recorder, width }: TakeStripProps): SharedValue<Paths> {
     function draw({ frames }: RecorderState): void {
       const drawn: Paths = {};
       stripColumns(frames).forEach(({ band, height }, at) => {
-        const length = height * (HEIGHT - columnWidth(width));
+        const length = height * (heightAt(width) - columnWidth(width));
         drawn[band] =
-          (drawn[band] ?? "") + strokePath(((at + 0.5) * width) / COLUMNS, length, HEIGHT);
+          (drawn[band] ?? "") + strokePath(((at + 0.5) * width) / COLUMNS, length, heightAt(width));
       });
       paths.set(drawn);
     }
@@ -81,13 +81,14 @@ function BandColumns(props: {
 export function TakeStrip({ recorder, width }: TakeStripProps): ReactElement {
   const { colors } = useTheme();
   const paths = usePaths({ recorder, width });
+  const height = heightAt(width);
   const dots = Array.from({ length: COLUMNS }, (_, at) =>
-    strokePath(((at + 0.5) * width) / COLUMNS, 0, HEIGHT),
+    strokePath(((at + 0.5) * width) / COLUMNS, 0, height),
   );
-  const marks = MARKS.map(({ at }) => strokePath(at * width - 0.5, HEIGHT, HEIGHT));
+  const marks = MARKS.map(({ at }) => strokePath(at * width - 0.5, height, height));
   return (
     <View aria-hidden style={styles.strip}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={height}>
         <Path d={dots.join("")} stroke={colors.track} strokeWidth={1.5} strokeLinecap="round" />
         <Path d={marks.join("")} stroke={colors.outline} strokeWidth={1} />
         {BANDS.map((band) => (
