@@ -37,7 +37,11 @@ interface SettingButtonProps
 export function SettingButton(props: SettingButtonProps): ReactElement {
   const { icon, title, detail, value, destructive, chevron, ...pressable } = props;
   return (
-    <AppPressable {...pressable} label={detail ? `${title}, ${detail}` : title} style={styles.row}>
+    <AppPressable
+      {...pressable}
+      label={[title, value, detail].filter(Boolean).join(", ")}
+      style={styles.row}
+    >
       <RowContent {...props} />
       {chevron && <Icon name={`chevron-${chevron}`} color="secondary" />}
     </AppPressable>
