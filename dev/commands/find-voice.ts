@@ -3,6 +3,7 @@ import { readFile, stat } from "node:fs/promises";
 import { UserError } from "@shared/errors";
 import type { VoiceSource } from "@shared/speech/synth";
 import { BUILTIN_VOICES, type Accent } from "@shared/voices/builtin-voices";
+import { decodeFingerprint } from "@shared/voices/fingerprint";
 import { readCardFile } from "@shared/voices/voice-card";
 
 import { userPath } from "./command";
@@ -24,5 +25,6 @@ export async function findVoice(
     );
   }
   const { fingerprint } = await readCardFile({ size: file.size, read: () => readFile(path) });
-  return { source: { kind: "fingerprint", fingerprint }, accent: "us" };
+  const accent = decodeFingerprint(fingerprint)?.british[0] ? "gb" : "us";
+  return { source: { kind: "fingerprint", fingerprint }, accent };
 }
