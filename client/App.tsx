@@ -37,7 +37,7 @@ export function createApp(loadPlatform: () => Promise<Platform>): ComponentType 
       await loadFonts(FONTS);
       platform ??= await loadPlatform();
       const studio = await openStudio(platform);
-      return { services: { studio, player: createPlayer(studio.history) } };
+      return { services: { platform, studio, player: createPlayer(studio.history) } };
     } catch (error) {
       return { error };
     }
