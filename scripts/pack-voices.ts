@@ -9,7 +9,7 @@ import path from "node:path";
 
 import { createReader } from "@modules/speech-engine/reading";
 import { Sessions } from "@modules/speech-engine/sessions";
-import { medianPitch } from "@modules/speech-engine/speaking/pitch";
+import { summarisePitch } from "@modules/speech-engine/speaking/pitch";
 import { PLAN } from "@modules/speech-engine/speaking/programs";
 import { STYLE_SIZE } from "@modules/speech-engine/voices/voice";
 import { PACKED_COUNTS, PACKED_VOICES } from "@modules/speech-engine/voices/voice-pack";
@@ -38,8 +38,8 @@ async function main(folder: string): Promise<void> {
       prosody: styleAt(tokens.length).slice(STYLE_SIZE),
       speed: Float32Array.of(1),
     });
-    const median = medianPitch(pitch);
-    if (median === null) throw new Error(`${key} has no voiced sound`);
+    const median = summarisePitch(pitch)?.median;
+    if (median === undefined) throw new Error(`${key} has no voiced sound`);
     records.push([median, ...PACKED_COUNTS.flatMap((count) => [...styleAt(count)])]);
     console.log(key, `${median.toFixed(0)} Hz`);
   }

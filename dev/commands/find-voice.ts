@@ -3,7 +3,7 @@ import { readFile, stat } from "node:fs/promises";
 import { UserError } from "@shared/errors";
 import type { VoiceSource } from "@shared/speech/synth";
 import { BUILTIN_VOICES, type Accent } from "@shared/voices/builtin-voices";
-import { decodeFingerprint } from "@shared/voices/fingerprint";
+import { CLONE_ACCENT } from "@shared/voices/fingerprint";
 import { readCardFile } from "@shared/voices/voice-card";
 
 import { userPath } from "./command";
@@ -25,6 +25,5 @@ export async function findVoice(
     );
   }
   const { fingerprint } = await readCardFile({ size: file.size, read: () => readFile(path) });
-  const accent = decodeFingerprint(fingerprint)?.british[0] ? "gb" : "us";
-  return { source: { kind: "fingerprint", fingerprint }, accent };
+  return { source: { kind: "fingerprint", fingerprint }, accent: CLONE_ACCENT };
 }

@@ -1,5 +1,7 @@
 import type { InferenceSession } from "onnxruntime-common";
 
+import { createMutex } from "@shared/mutex";
+
 import { encodeProgram, type PortData, type Ports, type Program } from "./graph/program";
 import type { EngineHost, Runtime } from "./host";
 
@@ -13,7 +15,7 @@ export class Sessions {
   /** Time spent loading so far, which is no part of a job's measured time. */
   loadingMs = 0;
   private readonly loaded = new Map<Program, OpenProgram>();
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createMutex();
 
   constructor(private readonly host: EngineHost) {}
 
@@ -52,11 +54,5 @@ export class Sessions {
     this.loaded.set(program, { runtime, session });
     this.loadingMs += performance.now() - start;
     return { runtime, session };
-  }
-
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(work);
-    this.turn = Promise.allSettled([result]);
-    return result;
   }
 }

@@ -3,6 +3,9 @@ import { buf as crc32 } from "crc-32";
 /** A cloned voice as 4,096 bytes. docs/cloning.md gives the layout, which is released for good. */
 export const FINGERPRINT_BYTES = 4096;
 
+/** A clone takes on timbre, pitch and pace, but no accent. */
+export const CLONE_ACCENT = "us";
+
 export const SOUND_CLASSES = 32;
 export const SOUND_FEATURES = 16;
 export const TONE_BANDS = 64;

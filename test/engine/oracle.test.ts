@@ -7,6 +7,7 @@ import { defineProgram } from "@modules/speech-engine/graph/program";
 import { decoder } from "@modules/speech-engine/network/decoder";
 import { sourceModule } from "@modules/speech-engine/network/source-module";
 import { stft } from "@modules/speech-engine/network/stft";
+import { timbreStyling, uniformTimbre } from "@modules/speech-engine/network/timbre";
 import { Module } from "@modules/speech-engine/network/weights";
 import { createReader } from "@modules/speech-engine/reading";
 import { PLAN } from "@modules/speech-engine/speaking/programs";
@@ -39,7 +40,7 @@ const HELD = defineProgram({
       features: features.reshape([-1, 512]).gather(alignment),
       pitch,
       energy,
-      timbre: timbre.reshape([1, -1]),
+      timbre: timbreStyling(timbre),
       source: source.reshape([22, -1]).transpose(1, 0),
       weights: graph.scalar("float32", 1).expand([alignment.size(0)]),
     });
@@ -80,7 +81,11 @@ test.each([
 
   const plan = await sessions.run(PLAN, { tokens, prosody, speed: Float32Array.of(1) });
   const source = wanted[SOURCE].data;
-  const { samples, magnitudes } = await sessions.run(HELD, { ...plan, timbre, source });
+  const { samples, magnitudes } = await sessions.run(HELD, {
+    ...plan,
+    timbre: uniformTimbre(timbre),
+    source,
+  });
 
   expect(samples.length).toBe(wanted.waveform.size);
   expect(snrDb(wanted[PITCH].data, plan.pitch)).toBeGreaterThan(80);

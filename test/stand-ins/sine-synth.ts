@@ -46,7 +46,6 @@ export function sineFingerprint(variant: number): Uint8Array {
     pitch: Float32Array.of(100 + ((variant >>> 0) % 150)),
     pitchRange: Float32Array.of(1),
     speed: Float32Array.of(1),
-    british: Float32Array.of(0),
     prosody: new Float32Array(54).fill(1, 0, 1),
     timbre: new Float32Array(1792).map((_, index) => (((variant >>> (index % 32)) & 1) - 0.5) / 16),
     norm: new Float32Array(32).fill(1),

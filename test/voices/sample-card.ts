@@ -15,7 +15,6 @@ export function sampleCard(name: string, fields: Partial<VoiceCard> = {}): Voice
     pitch: Float32Array.of(180),
     pitchRange: Float32Array.of(1),
     speed: Float32Array.of(1),
-    british: Float32Array.of(0),
     prosody: new Float32Array(54).fill(1, 0, 1),
     timbre: Float32Array.from(noise, (byte) => (byte - 128) / 1024),
     norm: new Float32Array(2 * SOUND_FEATURES).fill(1, SOUND_FEATURES),

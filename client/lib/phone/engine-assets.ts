@@ -6,6 +6,7 @@ import type { EngineAssetName } from "@modules/speech-engine";
 import heteronyms from "../../../assets/engine/heteronyms.bin";
 import lexiconGb from "../../../assets/engine/lexicon-gb.bin";
 import lexiconUs from "../../../assets/engine/lexicon-us.bin";
+import soundClasses from "../../../assets/engine/sound-classes.bin";
 import spellingModel from "../../../assets/engine/spelling-model.bin";
 import voices from "../../../assets/engine/voices.bin";
 
@@ -13,6 +14,7 @@ const ASSET_IDS: Record<EngineAssetName, number> = {
   heteronyms,
   "lexicon-gb": lexiconGb,
   "lexicon-us": lexiconUs,
+  "sound-classes": soundClasses,
   "spelling-model": spellingModel,
   voices,
 };

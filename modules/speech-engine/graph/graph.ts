@@ -6,6 +6,7 @@ import {
   type Shape,
   type TensorProto,
 } from "./onnx";
+import { prune } from "./prune";
 import { Value } from "./value";
 
 export type Attributes = Record<string, Attribute>;
@@ -82,7 +83,8 @@ export class Graph {
       if (known) return known;
     }
     const { proto, made } = this.scopes[this.scopes.length - 1];
-    const outputs = types.map((type) => new Value(this, this.newName(), type));
+    const origin = { op, inputs, attributes };
+    const outputs = types.map((type) => new Value(this, this.newName(), type, origin));
     proto.nodes.push({ op, inputs: names, outputs: outputs.map(({ name }) => name), attributes });
     made.set(key, outputs);
     return outputs;
@@ -122,7 +124,7 @@ export class Graph {
   }
 
   encode(): Uint8Array {
-    return encodeModel(this.scopes[0].proto);
+    return encodeModel(prune(this.scopes[0].proto));
   }
 
   private newName(): string {

@@ -9,7 +9,7 @@ interface Arrays {
 /** The names and types of a program's inputs or outputs. All of them are flat arrays. */
 export type Ports = Record<string, keyof Arrays>;
 export type PortData<P extends Ports> = { [Name in keyof P]: Arrays[P[Name]] };
-type PortValues<P extends Ports> = { [Name in keyof P]: Value };
+export type PortValues<P extends Ports> = { [Name in keyof P]: Value };
 
 /** One graph that the engine runs. */
 export interface Program<In extends Ports = Ports, Out extends Ports = Ports> {

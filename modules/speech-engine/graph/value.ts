@@ -7,13 +7,34 @@ export type Operand = Value | number;
 /** For `slice`: past the end of any axis. */
 export const END = 2 ** 31 - 1;
 
+/** What a value is made from, each with the step from the value's gradient to its own. */
+export type Derivation = [input: Value, backward: (gradient: Value) => Value][];
+
 /** A tensor in a graph under construction. Each method emits a node and returns its result. */
 export class Value {
+  derivation?: () => Derivation;
+
   constructor(
     readonly graph: Graph,
     readonly name: string,
     readonly type: ElementType,
+    readonly origin?: { op: string; inputs: Value[]; attributes: Attributes },
   ) {}
+
+  /** Gives this value a backward pass of its own. It is emitted only if a gradient is asked for. */
+  derivedBy(derivation: () => Derivation): this {
+    this.derivation = derivation;
+    return this;
+  }
+
+  /**
+   * The same numbers, but not before `awaited` has been computed. Left alone, the runtime does all
+   * work on constants when it loads, and keeps every result.
+   */
+  after(awaited: Value): Value {
+    const first = awaited.reshape([-1]).slice(0, 0, 1);
+    return this.apply("Reshape", [this.shape().add(first.less(first).cast("int64"))]);
+  }
 
   /** Any ONNX operator, with this value as its first input. */
   apply(op: string, others: Operand[] = [], attributes: Attributes = {}, type = this.type): Value {
@@ -81,9 +102,13 @@ export class Value {
     return this.apply(op, [this.integers([axis])]);
   }
 
+  shape(): Value {
+    return this.apply("Shape", [], {}, "int64");
+  }
+
   /** The size of `axis`, as an integer scalar. */
   size(axis: number): Value {
-    return this.apply("Shape", [], {}, "int64").gather(this.graph.scalar("int64", axis));
+    return this.shape().gather(this.graph.scalar("int64", axis));
   }
 
   /** One size may be -1, for what remains. */

@@ -1,5 +1,5 @@
 import type { Value } from "../graph/value";
-import { adaIn, sharesOf } from "./adain";
+import { adaIn, applyAffine, sharesOf, type Styling } from "./adain";
 import { conv1d, repeatEach } from "./layers";
 import type { Module } from "./weights";
 
@@ -7,7 +7,7 @@ import type { Module } from "./weights";
  * The reference's AdainResBlk1d, on [1, channels, time]. A block that has a `pool` doubles the
  * time. `weights`, [time], are those of `sharesOf`.
  */
-export function adainResBlock(module: Module, x: Value, style: Value, weights: Value): Value {
+export function adainResBlock(module: Module, x: Value, style: Styling, weights: Value): Value {
   const doubles = module.has("pool.weight");
 
   let residual = activate(module.at("norm1"), x, style, weights);
@@ -22,19 +22,22 @@ export function adainResBlock(module: Module, x: Value, style: Value, weights: V
   residual = conv1d(module.at("conv2"), residual);
 
   let shortcut = module.has("conv1x1.weight") ? conv1d(module.at("conv1x1"), x) : x;
-  if (doubles) shortcut = shortcut.gather(repeatEach(x.graph.range(0, x.size(2)), 2), 2);
+  if (doubles) shortcut = repeatSteps(shortcut);
   return residual.add(shortcut).mul(Math.SQRT1_2);
 }
 
-function activate(norm: Module, x: Value, style: Value, weights: Value): Value {
+function activate(norm: Module, x: Value, style: Styling, weights: Value): Value {
   const shares = sharesOf(weights).reshape([1, -1]);
   const meanOf = (values: Value): Value =>
     shares.apply("Gemm", [values.apply("Flatten", [], { axis: 2 })], { transB: 1 });
-  const { scale, shift } = adaIn(norm, style, { mean: meanOf(x), meanSquare: meanOf(x.square()) });
-  return x
-    .mul(scale.reshape([1, -1, 1]))
-    .add(shift.reshape([1, -1, 1]))
-    .leakyRelu(0.2);
+  const { scale, shift } = adaIn(style(norm), { mean: meanOf(x), meanSquare: meanOf(x.square()) });
+  const upright = { scale: scale.reshape([1, -1, 1]), shift: shift.reshape([1, -1, 1]) };
+  return applyAffine(x, upright, 2).leakyRelu(0.2);
+}
+
+function repeatSteps(x: Value): Value {
+  const column = x.reshape([0, 0, -1, 1]);
+  return column.concat(3, column).reshape([0, 0, -1]);
 }
 
 function pool(module: Module, x: Value): Value {

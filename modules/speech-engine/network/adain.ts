@@ -13,16 +13,31 @@ export interface Affine {
   shift: Value;
 }
 
-/** What a voice's `style`, [1, 128], asks of one normalised layer. */
-export function styleAffine(module: Module, style: Value): Affine {
-  const [size] = module.shape("fc.bias");
-  const both = style.apply("Gemm", [module.get("fc.weight"), module.get("fc.bias")], { transB: 1 });
+/** What a voice asks of each normalised layer. */
+export type Styling = (norm: Module) => Affine;
+
+/** The reference's styling by a vector, [1, 128]. `offsets` are added to the scales and shifts. */
+export function styleAffine(norm: Module, style: Value, offsets?: Value): Affine {
+  const [size] = norm.shape("fc.bias");
+  const plain = style.apply("Gemm", [norm.get("fc.weight"), norm.get("fc.bias")], { transB: 1 });
+  const both = offsets ? plain.add(offsets) : plain;
   return { scale: both.slice(1, 0, size / 2).add(1), shift: both.slice(1, size / 2, size) };
 }
 
+/** `scale` and `shift` have the rank of `x`, with size 1 along `timeAxis`. */
+export function applyAffine(x: Value, { scale, shift }: Affine, timeAxis: number): Value {
+  return x
+    .mul(scale)
+    .add(shift)
+    .derivedBy(() => [
+      [x, (gradient) => gradient.mul(scale)],
+      [scale, (gradient) => gradient.mul(x).sum(timeAxis)],
+      [shift, (gradient) => gradient.sum(timeAxis)],
+    ]);
+}
+
 /** Adaptive instance normalisation: the one map that normalises a signal and then styles it. */
-export function adaIn(module: Module, style: Value, { mean, meanSquare }: Moments): Affine {
-  const styled = styleAffine(module, style);
+export function adaIn(styled: Affine, { mean, meanSquare }: Moments): Affine {
   // Rounding can take the variance of a steady channel just below zero.
   const variance = meanSquare.sub(mean.square()).apply("Relu");
   const scale = styled.scale.div(variance.add(1e-5).apply("Sqrt"));

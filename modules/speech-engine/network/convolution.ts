@@ -1,6 +1,6 @@
 import type { Port } from "../graph/graph";
-import type { Value } from "../graph/value";
-import { Tiling, type MeasuredSignal, type Signal } from "./tiling";
+import type { Derivation, Value } from "../graph/value";
+import { readSteps, Tiling, withMoments, type MeasuredSignal, type Signal } from "./tiling";
 import { TILE, toomCook } from "./toom-cook";
 
 export interface Filter {
@@ -56,7 +56,9 @@ export function convolution(input: Signal, filter: Filter, fused: Fused): Measur
     .add(tiling.tileStarts());
 
   const source = input.rows.reshape([-1, channels]);
-  const evaluatedTaps = whenReady(transform("filter"), source)
+  // Evaluated anew on each run: keeping them for all layers costs 450 MB and saves no time.
+  const evaluatedTaps = transform("filter")
+    .after(source)
     .matMul(filter.weight.reshape([taps, -1]))
     .reshape([products, channels, channelsOut]);
 
@@ -81,15 +83,29 @@ export function convolution(input: Signal, filter: Filter, fused: Fused): Measur
     ];
   });
   const total = (ofBlocks: Value): Value => ofBlocks.sum(0).reshape([1, -1]);
-  const moments = { mean: total(sums), meanSquare: total(squareSums) };
-  return { rows, channels: channelsOut, tiling, moments };
+  const output = { rows, channels: channelsOut, tiling };
+
+  rows.derivedBy(() => {
+    const steps: Derivation = [
+      [
+        fused.activation(source),
+        (gradient) => backward({ ...output, rows: gradient }, filter, input),
+      ],
+    ];
+    return fused.residual ? [...steps, [fused.residual.rows, (gradient) => gradient]] : steps;
+  });
+  return withMoments(output, { mean: total(sums), meanSquare: total(squareSums) });
 }
 
-/**
- * `constant` unchanged, but not before `awaited` has been computed. Left alone, the runtime would
- * evaluate every layer's taps when it loads and keep them all, which costs 450 MB and saves no time.
- */
-function whenReady(constant: Value, awaited: Value): Value {
-  const first = awaited.slice(0, 0, 1).slice(1, 0, 1);
-  return constant.add(first.less(first).cast("float32"));
+/** The gradient of the activated input: the same convolution, with the filter turned round. */
+function backward(gradient: Signal, filter: Filter, { tiling, channels }: Signal): Value {
+  const reversed = gradient.rows.graph.range(filter.taps - 1, -1, -1);
+  const weight = filter.weight.gather(reversed).transpose(0, 2, 1);
+  const spread = convolution(
+    gradient,
+    { ...filter, weight, channelsOut: channels },
+    { activation: (rows) => rows },
+  );
+  const steps = tiling.stepOfRow().reshape([-1]);
+  return readSteps(spread, steps).mul(steps.less(tiling.length).cast("float32").reshape([-1, 1]));
 }

@@ -1,4 +1,5 @@
 import type { Value } from "../graph/value";
+import type { Styling } from "./adain";
 import { adainResBlock } from "./adain-res-block";
 import { generator } from "./generator";
 import { conv1d, repeatEach, toChannelsFirst, toTimeFirst } from "./layers";
@@ -13,8 +14,7 @@ export interface DecoderInputs {
   energy: Value;
   /** The spectrum of the harmonic source: [120 * frames + 1, 22]. */
   source: Value;
-  /** The first half of a voice's style: [1, 128]. */
-  timbre: Value;
+  timbre: Styling;
   /** Each frame's weight, as in `sharesOf`: [frames]. */
   weights: Value;
 }

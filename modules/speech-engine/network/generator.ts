@@ -1,4 +1,5 @@
 import type { Value } from "../graph/value";
+import type { Styling } from "./adain";
 import { convolution } from "./convolution";
 import { repeatEach, windows } from "./layers";
 import { snakeResBlock, snakeResBlockBias } from "./snake-res-block";
@@ -24,7 +25,7 @@ export function generator(
   module: Module,
   x: Value,
   source: Value,
-  style: Value,
+  style: Styling,
   weights: Value,
 ): Value {
   const stage = (i: number, input: Value, excitation: Value, tiling: Tiling): StageSum => {

@@ -36,7 +36,7 @@ export function prosodyPredictor(module: Module, text: Value, style: Value, spee
     let x = shared;
     for (const i of [0, 1, 2]) {
       const steps = i === 2 ? weights.concat(0, weights) : weights;
-      x = adainResBlock(module.at(`${name}.${i}`), x, style, steps);
+      x = adainResBlock(module.at(`${name}.${i}`), x, (norm) => styleAffine(norm, style), steps);
     }
     return conv1d(module.at(`${name}_proj`), x).reshape([-1]);
   };

@@ -1,5 +1,5 @@
 import type { Value } from "../graph/value";
-import { adaIn } from "./adain";
+import { adaIn, applyAffine, type Styling } from "./adain";
 import { convolution } from "./convolution";
 import { snake, SNAKE_UNITS } from "./snake";
 import type { MeasuredSignal, Signal } from "./tiling";
@@ -11,15 +11,19 @@ const DILATIONS = [1, 3, 5];
  * The reference's AdaINResBlock1, without its biases. A constant that is added to a channel is lost
  * at the next normalisation, so they only count at the end: `snakeResBlockBias` is their sum.
  */
-export function snakeResBlock(module: Module, input: MeasuredSignal, style: Value): MeasuredSignal {
+export function snakeResBlock(
+  module: Module,
+  input: MeasuredSignal,
+  style: Styling,
+): MeasuredSignal {
   const layer = (half: 1 | 2, i: number, x: MeasuredSignal, residual?: Signal): MeasuredSignal => {
     const conv = module.at(`convs${half}.${i}`);
     const [channels, , taps] = conv.shape("weight");
     // Snake is x + sin²(αx)/α, or (z + sin²z)/α for z = αx. α joins the AdaIN, and 1/α the taps.
     const alpha = module.get(`alpha${half}.${i}`, [1, channels]).mul(SNAKE_UNITS);
     const activate = snake(module.graph, channels);
-    const affine = adaIn(module.at(`adain${half}.${i}`), style, x.moments);
-    const [scale, shift] = [affine.scale.mul(alpha), affine.shift.mul(alpha)];
+    const { scale, shift } = adaIn(style(module.at(`adain${half}.${i}`)), x.moments);
+    const toZ = { scale: scale.mul(alpha), shift: shift.mul(alpha) };
     const weight = conv
       .get("weight")
       .transpose(2, 1, 0)
@@ -28,7 +32,7 @@ export function snakeResBlock(module: Module, input: MeasuredSignal, style: Valu
     return convolution(
       x,
       { weight, taps, dilation, channelsOut: channels },
-      { activation: (rows) => activate(rows.mul(scale).add(shift)), residual },
+      { activation: (rows) => activate(applyAffine(rows, toZ, 0)), residual },
     );
   };
   return DILATIONS.reduce((x, _, i) => layer(2, i, layer(1, i, x), x), input);

@@ -16,20 +16,18 @@ const COPIES = 4;
  */
 export function snake(graph: Graph, channels: number): (z: Value) => Value {
   // A cast rounds toward zero, so an entry holds the middle of its step. A negative index counts
-  // from the end, where the table lies mirrored.
+  // from the end.
   const half = REACH * SNAKE_UNITS;
-  const table = graph
-    .range(0, half)
-    .concat(0, graph.range(half, 0, -1))
-    .cast("float32")
-    .add(0.5)
-    .div(SNAKE_UNITS)
-    .apply("Sin")
-    .square()
-    .mul(SNAKE_UNITS)
-    .expand([COPIES, 1]);
-  return (z) => {
-    const entries = z.cast("int32").reshape([COPIES, -1]);
-    return z.add(table.apply("GatherElements", [entries], { axis: 1 }).reshape([-1, channels]));
+  const indices = graph.range(0, half).concat(0, graph.range(-half, 0)).cast("float32");
+  const angles = indices.add(indices.apply("Sign").mul(0.5)).div(SNAKE_UNITS);
+  const tableOf = (values: Value): ((z: Value) => Value) => {
+    const table = values.expand([COPIES, 1]);
+    return (z) =>
+      table
+        .apply("GatherElements", [z.cast("int32").reshape([COPIES, -1])], { axis: 1 })
+        .reshape([-1, channels]);
   };
+  const bump = tableOf(angles.apply("Sin").square().mul(SNAKE_UNITS));
+  const slope = tableOf(angles.mul(2).apply("Sin").add(1));
+  return (z) => z.add(bump(z)).derivedBy(() => [[z, (gradient) => gradient.mul(slope(z))]]);
 }

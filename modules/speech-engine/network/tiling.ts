@@ -94,6 +94,17 @@ export function inTimeOrder(signal: Signal): Value {
 export function measure(signal: Signal): MeasuredSignal {
   const shares = signal.tiling.shares().reshape([1, -1]);
   const rows = signal.rows.reshape([-1, signal.channels]);
-  const moments = { mean: shares.matMul(rows), meanSquare: shares.matMul(rows.square()) };
+  return withMoments(signal, {
+    mean: shares.matMul(rows),
+    meanSquare: shares.matMul(rows.square()),
+  });
+}
+
+/** Joins a signal to its moments, however they were summed, and gives them their backward pass. */
+export function withMoments(signal: Signal, moments: Moments): MeasuredSignal {
+  const { rows, tiling } = signal;
+  const spread = (gradient: Value): Value => tiling.shares().transpose(0, 2, 1).mul(gradient);
+  moments.mean.derivedBy(() => [[rows, spread]]);
+  moments.meanSquare.derivedBy(() => [[rows, (gradient) => spread(gradient.mul(2)).mul(rows)]]);
   return { ...signal, moments };
 }

@@ -4,6 +4,7 @@ import { defineProgram, type RunProgram } from "../graph/program";
 import { END, type Value } from "../graph/value";
 import { repeatEach } from "../network/layers";
 import { STEP_SAMPLES } from "../network/source-module";
+import { speechRms } from "../signal/loudness";
 
 const fromDecibels = (decibels: number): number => 10 ** (decibels / 20);
 
@@ -12,9 +13,6 @@ const LOUDNESS = fromDecibels(-20);
 
 /** The highest peak. The rest is room for what AAC adds. */
 const CEILING = fromDecibels(-2);
-
-/** A step with less than this share of the mean power is a pause. */
-const PAUSE_POWER = 0.05;
 
 /** The decoder's speech has an RMS of about 0.03 to 0.15. Far from that, something has broken. */
 const SANE_RMS = { low: 0.002, high: 0.6 };
@@ -26,9 +24,7 @@ const LEVEL = defineProgram({
   outputs: { samples: "float32", rms: "float32" },
   build({ raw, heard }, graph) {
     const steps = raw.reshape([-1, STEP_SAMPLES]);
-    const power = steps.square().reduce("ReduceMean", 1);
-    const speaking = power.greater(power.reduce("ReduceMean", 0).mul(PAUSE_POWER)).cast("float32");
-    const rms = power.mul(speaking).sum(0).div(speaking.sum(0)).apply("Sqrt");
+    const rms = speechRms(steps);
 
     // No step may have more gain than its own limit. The gain at a border is the lower limit of the
     // two steps there, and runs straight from border to border: that limits peaks, and it fades in

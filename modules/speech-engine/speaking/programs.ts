@@ -1,4 +1,5 @@
-import { defineProgram } from "../graph/program";
+import { defineProgram, type PortValues } from "../graph/program";
+import type { Value } from "../graph/value";
 import { albert } from "../network/albert";
 import { decoder } from "../network/decoder";
 import { linear } from "../network/layers";
@@ -6,6 +7,7 @@ import { prosodyPredictor } from "../network/prosody-predictor";
 import { sourceModule } from "../network/source-module";
 import { stft } from "../network/stft";
 import { FEATURES, textEncoder } from "../network/text-encoder";
+import { timbreStyling } from "../network/timbre";
 import { Module } from "../network/weights";
 import { breathNoise } from "./breath";
 
@@ -26,30 +28,33 @@ export const PLAN = defineProgram({
   },
 });
 
-/** From a plan to samples. */
+export const DECODE_INPUTS = {
+  features: "float32",
+  alignment: "int32",
+  pitch: "float32",
+  energy: "float32",
+  weights: "float32",
+  timbre: "float32",
+  breath: "int32",
+} as const;
+
+/** The samples of a plan: [steps, 300]. */
+export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Value {
+  const { features, alignment, pitch, energy, weights, timbre, breath } = inputs;
+  const module = new Module(pitch.graph, "decoder");
+  return decoder(module, {
+    features: features.reshape([-1, FEATURES]).gather(alignment),
+    pitch,
+    energy,
+    source: stft(sourceModule(module.at("generator.m_source"), pitch, breathNoise(breath))),
+    timbre: timbreStyling(timbre),
+    weights,
+  });
+}
+
 export const DECODE = defineProgram({
   name: "decode",
-  inputs: {
-    features: "float32",
-    alignment: "int32",
-    pitch: "float32",
-    energy: "float32",
-    weights: "float32",
-    timbre: "float32",
-    breath: "int32",
-  },
+  inputs: DECODE_INPUTS,
   outputs: { samples: "float32" },
-  build({ features, alignment, pitch, energy, weights, timbre, breath }, graph) {
-    const module = new Module(graph, "decoder");
-    const source = sourceModule(module.at("generator.m_source"), pitch, breathNoise(breath));
-    const samples = decoder(module, {
-      features: features.reshape([-1, FEATURES]).gather(alignment),
-      pitch,
-      energy,
-      source: stft(source),
-      timbre: timbre.reshape([1, -1]),
-      weights,
-    });
-    return { samples };
-  },
+  build: (inputs) => ({ samples: decode(inputs) }),
 });

@@ -1,11 +1,12 @@
-import type { RunProgram } from "../graph/program";
+import type { PortData, RunProgram } from "../graph/program";
 import type { Random } from "../random";
 import type { Voice } from "../voices/voice";
 import { drawBreath } from "./breath";
 import { level } from "./level";
 import { transposeTo } from "./pitch";
-import { DECODE, PLAN } from "./programs";
-import { restorePauses, thinSilence } from "./silence";
+import { DECODE, PLAN, type DECODE_INPUTS } from "./programs";
+import { restorePauses, thinSilence, type Thinning } from "./silence";
+import { applyTone } from "./tone";
 
 export interface Take {
   voice: Voice;
@@ -14,20 +15,25 @@ export interface Take {
   random: Random;
 }
 
-/** One pass through the model: at most 510 tokens to finished samples that start and end at 0. */
-export async function utter(run: RunProgram, tokens: number[], take: Take): Promise<Float32Array> {
-  const { voice, delivery, random } = take;
+export type DecoderFeed = PortData<typeof DECODE_INPUTS>;
+
+/** All that the decoder needs to say at most 510 tokens. */
+export async function planUtterance(
+  run: RunProgram,
+  tokens: number[],
+  { voice, delivery, random }: Take,
+): Promise<{ feed: DecoderFeed; thinning: Thinning }> {
   const { timbre, prosody } = voice.styleFor(tokens.length);
   const plan = await run(PLAN, {
     tokens: Int32Array.of(0, ...tokens, 0),
     prosody: prosody.map((x, i) => x + delivery[i]),
-    speed: Float32Array.of(1),
+    speed: Float32Array.of(voice.speed),
   });
 
   const thinning = thinSilence(plan.energy);
   const steps = thinning.frames.flatMap((frame) => [2 * frame, 2 * frame + 1]);
-  const pitch = transposeTo(plan.pitch, voice.medianPitch);
-  const { samples } = await run(DECODE, {
+  const pitch = transposeTo(plan.pitch, voice.medianPitch, voice.pitchRange);
+  const feed = {
     features: plan.features,
     alignment: Int32Array.from(thinning.frames, (frame) => plan.alignment[frame]),
     pitch: Float32Array.from(steps, (step) => pitch[step]),
@@ -35,6 +41,14 @@ export async function utter(run: RunProgram, tokens: number[], take: Take): Prom
     weights: thinning.weights,
     timbre,
     breath: drawBreath(random, steps.length),
-  });
-  return restorePauses(await level(run, samples, thinning.heard), thinning);
+  };
+  return { feed, thinning };
+}
+
+/** One pass through the model, to finished samples that start and end at 0. */
+export async function utter(run: RunProgram, tokens: number[], take: Take): Promise<Float32Array> {
+  const { feed, thinning } = await planUtterance(run, tokens, take);
+  const { samples } = await run(DECODE, feed);
+  const toned = take.voice.tone ? await applyTone(run, samples, take.voice.tone) : samples;
+  return restorePauses(await level(run, toned, thinning.heard), thinning);
 }

@@ -1,3 +1,4 @@
+import { floatsOf } from "../vectors";
 import { STYLE_SIZE, type Style } from "./voice";
 
 /** The model's voices, in the order of the packed asset. Those of a and b speak English. */
@@ -28,7 +29,7 @@ export interface VoicePack {
 }
 
 export function readVoicePack(bytes: Uint8Array): VoicePack {
-  const floats = new Float32Array(new Uint8Array(bytes).buffer);
+  const floats = floatsOf(bytes);
   const recordAt = (key: string): number => PACKED_VOICES.indexOf(key) * RECORD_SIZE;
   return {
     medianPitch: (key) => floats[recordAt(key)],

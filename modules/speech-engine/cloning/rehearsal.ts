@@ -1,0 +1,44 @@
+import type { RunProgram } from "../graph/program";
+import { FEATURES } from "../network/text-encoder";
+import { createRandom } from "../random";
+import { DECODE } from "../speaking/programs";
+import { planUtterance } from "../speaking/utter";
+import { concatenate, rowsOf } from "../vectors";
+import { STYLE_SIZE, type Voice } from "../voices/voice";
+import { measure, type Measures } from "./measure";
+
+/** The engine's own reading of the passage, with what the decoder was given for it. */
+export interface Rehearsal {
+  /** For each frame. */
+  features: Float32Array[];
+  /** For each step. */
+  pitch: Float32Array;
+  energy: Float32Array;
+  measures: Measures;
+}
+
+export async function rehearse(
+  run: RunProgram,
+  pieces: number[][],
+  voice: Voice,
+  mixture: Float32Array,
+  onPiece: () => void,
+): Promise<Rehearsal> {
+  const take = { voice, delivery: new Float32Array(STYLE_SIZE), random: createRandom(0) };
+  const said = [];
+  for (const tokens of pieces) {
+    const { feed } = await planUtterance(run, tokens, take);
+    said.push({ ...feed, ...(await run(DECODE, feed)) });
+    onPiece();
+  }
+  const samples = concatenate(said.map((piece) => piece.samples));
+  return {
+    features: said.flatMap(({ features, alignment }) => {
+      const ofTokens = rowsOf(features, FEATURES);
+      return Array.from(alignment, (token) => ofTokens[token]);
+    }),
+    pitch: concatenate(said.map(({ pitch }) => pitch)),
+    energy: concatenate(said.map(({ energy }) => energy)),
+    measures: await measure(run, samples, mixture),
+  };
+}
