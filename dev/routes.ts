@@ -5,4 +5,6 @@ export const ROUTES = {
   workers: "/workers",
   /** onnxruntime-web's own files. */
   runtime: "/onnxruntime",
+  /** Skia as WebAssembly, which draws the frames of a video. */
+  canvasKit: "/canvaskit.wasm",
 };

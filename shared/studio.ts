@@ -13,6 +13,8 @@ import type { SpeechService } from "./speech/speech";
 import { createSpeechService } from "./speech/speech-service";
 import { folderBytes } from "./storage/folders";
 import { databaseBytes, prepareDatabase } from "./storage/schema";
+import { createVideos } from "./video/create-videos";
+import type { Videos } from "./video/video";
 import { openVoices } from "./voices/open-voices";
 import type { Voices } from "./voices/voices";
 
@@ -34,6 +36,7 @@ export interface Studio {
   queue: JobQueue;
   lab: Lab;
   history: History;
+  videos: Videos;
   voices: Voices;
   settings: SettingsService;
   /** For the dice. */
@@ -59,6 +62,7 @@ export async function openStudio(given: Platform): Promise<Studio> {
     queue,
     lab: createLab(speech, voices),
     history,
+    videos: createVideos(platform, history),
     voices,
     settings,
     randomSeed: () => platform.randomSeed(),

@@ -5,8 +5,12 @@ import { useStore } from "zustand";
 
 import { useStudio } from "@/contexts/services-context";
 import { useTheme } from "@/contexts/theme-context";
+import { EnrollmentScreen } from "@/screens/enrollment/EnrollmentScreen";
 import { ModelSetupScreen } from "@/screens/model-setup/ModelSetupScreen";
 import { ResultScreen } from "@/screens/result/ResultScreen";
+import { LicencesScreen } from "@/screens/settings/LicencesScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { VideoExportScreen } from "@/screens/video/VideoExportScreen";
 import { VoicePickerScreen } from "@/screens/VoicePickerScreen";
 
 import type { RootParamList } from "./routes";
@@ -34,6 +38,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="VoicePicker" component={VoicePickerScreen} />
             <Stack.Screen name="Result" component={ResultScreen} />
+            <Stack.Screen name="VideoExport" component={VideoExportScreen} />
+            <Stack.Screen name="Enrollment" component={EnrollmentScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licences" component={LicencesScreen} />
           </>
         ) : (
           <Stack.Screen name="ModelSetup" component={ModelSetupScreen} />

@@ -4,6 +4,9 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Compose: undefined;
+  Voices: undefined;
+  Lab: undefined;
+  History: undefined;
 };
 
 export type RootParamList = {
@@ -11,6 +14,11 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   VoicePicker: undefined;
   Result: { generationId: string; autoPlay?: boolean };
+  VideoExport: { generationId: string };
+  /** With `voiceId`, records that voice again. */
+  Enrollment: { voiceId?: string } | undefined;
+  Settings: undefined;
+  Licences: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

@@ -10,7 +10,10 @@ import { ROUTES } from "../routes";
 import type { StandInRequest } from "../stand-in-request";
 import { openBrowserFiles } from "./file-store";
 import { onMemoryWarning } from "./memory-warning";
+import { browserMicrophone } from "./microphone";
+import { browserPickers } from "./pickers";
 import { downloadShareSheet } from "./share-sheet";
+import { browserVideoTools } from "./video-tools";
 import { startWorkerSynth } from "./worker-synth";
 
 export async function loadBrowserPlatform({ sine, model }: StandInRequest): Promise<Platform> {
@@ -24,7 +27,10 @@ export async function loadBrowserPlatform({ sine, model }: StandInRequest): Prom
     files,
     synth,
     audioEncoder: createM4aEncoder(wasmAacEncoder),
+    videoTools: browserVideoTools,
     shareSheet: downloadShareSheet,
+    pickers: browserPickers,
+    microphone: browserMicrophone,
     lifecycle: { onForegroundChange, onMemoryWarning },
     modelUrl: model?.url ?? ROUTES.model,
     modelManifest: model?.manifest ?? MODEL_MANIFEST,

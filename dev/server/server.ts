@@ -16,6 +16,11 @@ const ISOLATION = {
   "Cross-Origin-Embedder-Policy": "require-corp",
 };
 
+/** The copy that React Native Skia depends on, since its JavaScript half must match. */
+const CANVASKIT_WASM = require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm", {
+  paths: [dirname(require.resolve("@shopify/react-native-skia/package.json"))],
+});
+
 /** Serves `app`, which is Metro or an export, together with what the dev entry asks for. */
 export async function serve(app: RequestHandler, port: number): Promise<Server> {
   const routes = express();
@@ -34,6 +39,9 @@ export async function serve(app: RequestHandler, port: number): Promise<Server> 
     });
   }
   routes.use(ROUTES.runtime, express.static(dirname(require.resolve("onnxruntime-web"))));
+  routes.get(ROUTES.canvasKit, (_request, response) => {
+    response.sendFile(CANVASKIT_WASM, { dotfiles: "allow" });
+  });
   routes.use(app);
 
   const server = routes.listen(port, LOOPBACK);

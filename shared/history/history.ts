@@ -10,6 +10,9 @@ export interface History {
   audioUri(id: string): Promise<string>;
   /** Share M4A. Throws as `audioUri` does. */
   shareAudio(id: string): Promise<void>;
+  /** For a player. Null if the entry has no video. */
+  videoUri(id: string): Promise<string | null>;
+  shareVideo(id: string): Promise<void>;
   remove(id: string): Promise<void>;
   clear(): Promise<void>;
 }

@@ -8,7 +8,7 @@ import type { Platform } from "../platform";
 import { discardFile, folderBytes, sweepFolder } from "../storage/folders";
 import { saving } from "../storage/full-disk";
 import { eraseDeletedRows } from "../storage/schema";
-import { ENTRY_FILES, entryPath } from "./entry-files";
+import { ENTRY_FILES, entryPath, type EntryFile } from "./entry-files";
 import type { Generation } from "./generation";
 import {
   deleteGenerations,
@@ -26,6 +26,10 @@ export type NewGeneration = Omit<Generation, "audioPath" | "audioBytes" | "creat
 export interface HistoryService extends History {
   /** Stores the entry with its M4A, whole or not at all. */
   add(generation: NewGeneration, audio: Uint8Array): Promise<Generation>;
+  /** Throws `UserError` if the entry is gone, or its audio is missing or cut short. */
+  requireAudio(id: string): Promise<Generation>;
+  /** Has `place` put a finished video at the entry's path, unless the entry was deleted meanwhile. */
+  replaceVideo(id: string, place: (path: string) => Promise<void>): Promise<void>;
   fileBytes(): Promise<number>;
 }
 
@@ -77,13 +81,26 @@ export async function openHistory({
     return generation;
   }
 
-  async function requireAudio(id: string): Promise<Generation> {
+  async function requireEntry(id: string): Promise<Generation> {
     const generation = await readGeneration(database, id);
     if (!generation) throw new UserError("This entry has been deleted.");
+    return generation;
+  }
+
+  async function requireAudio(id: string): Promise<Generation> {
+    const generation = await requireEntry(id);
     if ((await files.size(generation.audioPath)) !== generation.audioBytes) {
       throw new UserError("This entry's audio is missing or damaged. Generate it again.");
     }
     return generation;
+  }
+
+  function share(kind: EntryFile, { id, voiceNameSnapshot, text }: Generation): Promise<void> {
+    return shareSheet.share({
+      path: entryPath(kind, id),
+      fileName: safeFileName(`${voiceNameSnapshot} - ${text}`, kind.extension),
+      mimeType: kind.mimeType,
+    });
   }
 
   await prune();
@@ -97,15 +114,22 @@ export async function openHistory({
     add: (fields, audio) => inTurn(() => add(fields, audio)),
     get: (id) => readGeneration(database, id),
     audioUri: async (id) => files.uri((await requireAudio(id)).audioPath),
+    requireAudio,
+    shareAudio: async (id) => share(ENTRY_FILES.audio, await requireAudio(id)),
+    shareVideo: async (id) => share(ENTRY_FILES.video, await requireEntry(id)),
 
-    async shareAudio(id) {
-      const { audioPath, voiceNameSnapshot, text } = await requireAudio(id);
-      await shareSheet.share({
-        path: audioPath,
-        fileName: safeFileName(`${voiceNameSnapshot} - ${text}`, ENTRY_FILES.audio.extension),
-        mimeType: "audio/mp4",
-      });
+    async videoUri(id) {
+      const path = entryPath(ENTRY_FILES.video, id);
+      return (await files.size(path)) ? files.uri(path) : null;
     },
+
+    replaceVideo: (id, place) =>
+      inTurn(async () => {
+        await requireEntry(id);
+        const path = entryPath(ENTRY_FILES.video, id);
+        await files.remove(path);
+        await place(path);
+      }),
 
     remove: (id) => inTurn(() => erase(allIds().filter((other) => other === id))),
     clear: () => inTurn(() => erase(allIds())),

@@ -28,6 +28,7 @@ describe.each(["ios", "android"] as const)("autolinking for %s", (platform) => {
     expect(native.filter((name) => !names.includes(name))).toEqual([]);
     const ours = expoModules.find(({ packageName }) => packageName === "native-media");
     expect(JSON.stringify(ours)).toContain("NativeMediaModule");
+    expect(JSON.stringify(ours)).toContain("NativeVideoModule");
     // Taken for an Expo module, its React package would never be registered.
     expect(expoModules.map(({ packageName }) => packageName)).not.toContain(
       "onnxruntime-react-native",

@@ -23,6 +23,7 @@ describe.each(["ios", "android"])("the production bundle for %s", (platform) => 
         "/client/App.tsx",
         "/modules/speech-engine/index.ts",
         "/modules/native-media/index.ts",
+        "/modules/native-media/video.ts",
         "/node_modules/onnxruntime-react-native/lib/index.ts",
       ]),
     );

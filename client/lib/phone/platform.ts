@@ -10,8 +10,11 @@ import { readEngineAsset } from "./engine-assets";
 import { loadRuntime } from "./engine-runtime";
 import { phoneFiles } from "./file-store";
 import { onMemoryWarning } from "./memory-warning";
+import { phoneMicrophone } from "./microphone";
+import { phonePickers } from "./pickers";
 import { clearScratch } from "./scratch";
 import { systemShareSheet } from "./share-sheet";
+import { phoneVideoTools } from "./video-tools";
 
 /** Every iPhone, and nearly every Android phone, has at least two fast cores. */
 const ENGINE_THREADS = 2;
@@ -29,7 +32,10 @@ export async function loadPhonePlatform(): Promise<Platform> {
       threads: ENGINE_THREADS,
     }),
     audioEncoder: createM4aEncoder(nativeAacEncoder),
+    videoTools: phoneVideoTools,
     shareSheet: systemShareSheet,
+    pickers: phonePickers,
+    microphone: phoneMicrophone,
     lifecycle: { onForegroundChange, onMemoryWarning },
     modelUrl: MODEL_URL,
     modelManifest: MODEL_MANIFEST,

@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,10 +7,15 @@ import { JobProgress } from "@/components/job-progress";
 import { Notice } from "@/components/notice";
 import { space } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
+import { useTheme } from "@/contexts/theme-context";
 import { useAttempt } from "@/hooks/use-attempt";
+import type { RootParamList } from "@/navigation/routes";
 import type { Generation } from "@shared/history/generation";
 
 import { useRegenerate } from "./use-regenerate";
+
+/** The least at normal text size, in points. One width for all keeps the two rows in line. */
+const PILL_WIDTH = 138;
 
 interface ResultActionsProps {
   generation: Generation;
@@ -19,6 +25,7 @@ interface ResultActionsProps {
 
 export function ResultActions(props: ResultActionsProps): ReactElement {
   const { generation, voiceDeleted, onRegenerated } = props;
+  const navigation = useNavigation<NavigationProp<RootParamList>>();
   const studio = useStudio();
   const { job, failure, start } = useRegenerate(generation, onRegenerated);
   const sharing = useAttempt();
@@ -42,11 +49,19 @@ export function ResultActions(props: ResultActionsProps): ReactElement {
     starting.attempt("The speech could not be started", () => start(seed));
   }
 
-  const pill = { variant: "secondary", compact: true, style: styles.pill } as const;
+  const style = [styles.pill, { flexBasis: PILL_WIDTH * useTheme().textScale }];
+  const pill = { variant: "secondary", compact: true, style } as const;
   return (
     <View style={styles.actions}>
       <View style={styles.row}>
         <Button {...pill} title="Share M4A" icon="share" onPress={handleShare} testID="share" />
+        <Button
+          {...pill}
+          title="Make video"
+          icon="film"
+          onPress={() => navigation.navigate("VideoExport", { generationId: generation.id })}
+          testID="open-video"
+        />
       </View>
       {job ? (
         <JobProgress job={job} />
