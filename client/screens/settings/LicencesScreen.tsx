@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { Fragment, useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/app-text";
 import { Card, Divider } from "@/components/card";
 import { Screen } from "@/components/screen";
+import { Section } from "@/components/section";
 import type { RootScreenProps } from "@/navigation/routes";
 
 import { LICENCES, type Licence } from "./licences";
@@ -11,21 +12,30 @@ import { SettingButton } from "./setting-row";
 export function LicencesScreen({ navigation }: RootScreenProps<"Licences">): ReactElement {
   return (
     <Screen title="Licences" onBack={navigation.goBack} narrow testID="licences-screen">
-      {LICENCES.map((licence) => (
-        <LicenceCard key={licence.title} {...licence} />
+      {Object.entries(LICENCES).map(([group, licences]) => (
+        <Section key={group} title={group}>
+          <Card>
+            {licences.map((licence, index) => (
+              <Fragment key={index}>
+                {index > 0 && <Divider />}
+                <LicenceRow {...licence} />
+              </Fragment>
+            ))}
+          </Card>
+        </Section>
       ))}
     </Screen>
   );
 }
 
-function LicenceCard({ icon, title, credit, terms, use, paragraphs }: Licence): ReactElement {
+function LicenceRow({ icon, title, credit, terms, use, paragraphs }: Licence): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <Card>
+    <>
       <SettingButton
         icon={icon}
         title={title}
-        detail={`${credit}\n${terms}`}
+        detail={credit ? `${credit}\n${terms}` : terms}
         chevron={open ? "up" : "down"}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
@@ -34,7 +44,6 @@ function LicenceCard({ icon, title, credit, terms, use, paragraphs }: Licence): 
       {open && (
         <>
           <AppText variant="small">{use}</AppText>
-          <Divider />
           {paragraphs.map((paragraph, index) => (
             <AppText key={index} variant="small" color="secondary" selectable>
               {paragraph}
@@ -42,6 +51,6 @@ function LicenceCard({ icon, title, credit, terms, use, paragraphs }: Licence): 
           ))}
         </>
       )}
-    </Card>
+    </>
   );
 }
