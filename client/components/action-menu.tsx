@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { radius, space, type Tone } from "@/constants/theme";
 import { useWideWindow } from "@/hooks/use-wide-window";
@@ -74,16 +74,18 @@ export function ActionMenu({ subject, actions, onClose }: ActionMenuProps): Reac
           <IconButton icon="x" label="Cancel" onPress={onClose} />
         </View>
         <Divider />
-        <ActionList
-          actions={actions.map((action) => ({ ...action, onPress: () => handleChoose(action) }))}
-        />
+        <ScrollView>
+          <ActionList
+            actions={actions.map((action) => ({ ...action, onPress: () => handleChoose(action) }))}
+          />
+        </ScrollView>
       </Card>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: { width: "100%", maxWidth: 400, borderRadius: radius.dialog },
+  menu: { flexShrink: 1, width: "100%", maxWidth: 400, borderRadius: radius.dialog },
   header: { flexDirection: "row", alignItems: "center", gap: space.md },
   action: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 6 },
   title: { flex: 1, minWidth: 0 },

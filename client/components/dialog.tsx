@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radius, sizes, space, type Tone } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
+import { useOverflow } from "@/hooks/use-overflow";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
@@ -10,6 +11,9 @@ import { Card } from "./card";
 import type { IconName } from "./icon";
 import { IconDisc } from "./icon-disc";
 import { Overlay } from "./overlay";
+
+/** In a lower window, at normal text size, the icon gives its room to the words. */
+const ROOMY_HEIGHT = 480;
 
 export interface DialogProps {
   icon: IconName;
@@ -41,30 +45,36 @@ export function Dialog({
   testID,
   children,
 }: DialogProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
+  const roomy = useWindowDimensions().height / textScale >= ROOMY_HEIGHT;
+  const { overflows, scrollProps } = useOverflow();
+  // A line marks where the words pass under the buttons.
+  const edge = { borderColor: overflows ? colors.divider : colors.card };
   return (
     <Overlay label={title} onClose={onClose}>
       <Card style={styles.dialog} onAccessibilityEscape={onClose} testID={testID}>
-        <View style={styles.top}>
-          <IconDisc icon={icon} tone={tone} size={56} />
-          <AppText variant="heading" role="heading" centered>
-            {title}
-          </AppText>
-        </View>
-        {subject ? (
-          <View style={[styles.subject, { backgroundColor: colors.well }]}>
-            <AppText variant="control" centered numberOfLines={3}>
-              {subject}
+        <ScrollView {...scrollProps} contentContainerStyle={styles.body}>
+          <View style={styles.top}>
+            {roomy && <IconDisc icon={icon} tone={tone} size={56} />}
+            <AppText variant="heading" role="heading" centered>
+              {title}
             </AppText>
           </View>
-        ) : null}
-        {message ? (
-          <AppText variant="small" color="secondary" centered>
-            {message}
-          </AppText>
-        ) : null}
-        {children}
-        <View style={styles.buttons}>
+          {subject ? (
+            <View style={[styles.subject, { backgroundColor: colors.well }]}>
+              <AppText variant="control" centered numberOfLines={3}>
+                {subject}
+              </AppText>
+            </View>
+          ) : null}
+          {message ? (
+            <AppText variant="small" color="secondary" centered>
+              {message}
+            </AppText>
+          ) : null}
+          {children}
+        </ScrollView>
+        <View style={[styles.buttons, edge]} testID="dialog-buttons">
           <Button
             title={closeTitle}
             variant="secondary"
@@ -91,11 +101,21 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.dialog,
     borderRadius: radius.dialog,
-    padding: space.xxl,
-    gap: space.lg,
+    flexShrink: 1,
+    overflow: "hidden",
+    padding: 0,
+    gap: 0,
   },
+  body: { gap: space.lg, padding: space.xl, paddingBottom: space.sm },
   top: { alignItems: "center", gap: space.md },
   subject: { padding: space.md, borderRadius: radius.field },
-  buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: space.md },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    gap: space.md,
+    padding: space.xl,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+  },
   button: { flexGrow: 1, flexShrink: 1 },
 });

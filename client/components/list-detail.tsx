@@ -11,7 +11,10 @@ const ROOMY_WINDOW = 1100;
 interface ListDetailProps {
   /** A `Screen`. */
   list: ReactNode;
-  /** A `Screen`. In a narrow window it is not rendered, unless `keepDetail` is set. */
+  /**
+   * A `Screen`. In a narrow window it is not rendered, unless `keepDetail` is set.
+   * Without one the list takes the whole width.
+   */
   detail: ReactNode;
   /** For work under way: in a narrow window the detail takes the list's place, still mounted. */
   keepDetail?: boolean;
@@ -20,7 +23,7 @@ interface ListDetailProps {
 /** From 768 points wide, a list beside its detail pane. Resizing never remounts the list. */
 export function ListDetail({ list, detail, keepDetail = false }: ListDetailProps): ReactElement {
   const { colors } = useTheme();
-  const wide = useWideWindow();
+  const wide = useWideWindow() && !!detail;
   const tight = useWindowDimensions().width < ROOMY_WINDOW && wide;
   const content = [styles.pane, tight && styles.tight];
   const listPane = wide ? [styles.beside, { borderColor: colors.divider }] : styles.pane;

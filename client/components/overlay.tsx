@@ -3,8 +3,8 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
+  View,
   type ModalProps,
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -22,6 +22,7 @@ interface OverlayProps extends Pick<ModalProps, "visible" | "onDismiss"> {
   onClose: () => void;
   /** Not for a form, where a stray tap would lose what was typed. */
   closesOnScrim?: boolean;
+  /** A card that shrinks to the room there is, and scrolls inside. */
   children: ReactNode;
 }
 
@@ -46,10 +47,7 @@ export function Overlay(props: OverlayProps): ReactElement {
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
-        <ScrollView
-          contentContainerStyle={[styles.content, low && styles.low, margins]}
-          keyboardShouldPersistTaps="handled"
-        >
+        <View style={[styles.content, low && styles.low, margins]}>
           {closesOnScrim && (
             <Pressable
               accessible={false}
@@ -59,7 +57,7 @@ export function Overlay(props: OverlayProps): ReactElement {
             />
           )}
           {children}
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -68,7 +66,7 @@ export function Overlay(props: OverlayProps): ReactElement {
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
   content: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: space.lg,

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useContext, type ReactElement, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
+import { useOverflow } from "@/hooks/use-overflow";
 import { useWideWindow } from "@/hooks/use-wide-window";
 
 import { AppText } from "./app-text";
@@ -57,10 +58,8 @@ export function Screen({
   ];
 
   // A line marks where content passes under the footer.
-  const [viewHeight, setViewHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const overflows = !scrolls || contentHeight > viewHeight + 1;
-  const footerEdge = { borderColor: overflows ? colors.divider : colors.page };
+  const { overflows, scrollProps } = useOverflow();
+  const footerEdge = { borderColor: overflows || !scrolls ? colors.divider : colors.page };
 
   return (
     <KeyboardAvoidingView
@@ -88,16 +87,16 @@ export function Screen({
             ref={scrollRef}
             style={styles.fill}
             contentContainerStyle={[page, styles.content, !!footer && styles.aboveFooter]}
-            keyboardShouldPersistTaps="handled"
-            onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_, height) => setContentHeight(height)}
+            {...scrollProps}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[page, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[page, styles.footer, footerEdge]}>{footer}</View>}
+        {footer && (
+          <View style={[page, !inTabs && styles.narrow, styles.footer, footerEdge]}>{footer}</View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

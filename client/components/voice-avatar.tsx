@@ -54,11 +54,16 @@ function useFileUri(path: string | null | undefined): string | null {
   return found && found.path === path ? found.uri : null;
 }
 
-/** The avatar of the library's voice of this name. No two voices share a name. */
-export function VoiceAvatar(props: Omit<AvatarProps, "pictureUri">): ReactElement {
+interface VoiceAvatarProps extends Omit<AvatarProps, "pictureUri"> {
+  /** History keeps old names, which another voice may have taken since. */
+  voiceId: string;
+}
+
+/** The avatar of a voice of the library. A deleted one has no picture. */
+export function VoiceAvatar({ voiceId, ...props }: VoiceAvatarProps): ReactElement {
   const picturePath = useStore(
     useStudio().voices.store,
-    ({ voices }) => voices.find(({ name }) => name === props.name)?.picturePath,
+    ({ voices }) => voices.find(({ id }) => id === voiceId)?.picturePath,
   );
   return <Avatar {...props} pictureUri={useFileUri(picturePath)} />;
 }

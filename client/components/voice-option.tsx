@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, space } from "@/constants/theme";
-import { useTheme } from "@/contexts/theme-context";
 import type { Voice } from "@shared/voices/voice";
 
 import { AppPressable } from "./app-pressable";
+import { useCardSurface } from "./card";
 import { Icon } from "./icon";
 import { describeVoice, VoiceSummary } from "./voice-summary";
 
@@ -20,7 +20,7 @@ interface VoiceOptionProps {
 }
 
 export function VoiceOption({ voice, role, checked, onPress }: VoiceOptionProps): ReactElement {
-  const { colors } = useTheme();
+  const surface = useCardSurface(checked);
   const detail = describeVoice(voice);
   return (
     <AppPressable
@@ -28,15 +28,10 @@ export function VoiceOption({ voice, role, checked, onPress }: VoiceOptionProps)
       aria-checked={checked}
       label={`${voice.name}, ${detail}`}
       onPress={onPress}
-      style={[
-        styles.card,
-        checked
-          ? [styles.checked, { backgroundColor: colors.accentTint, borderColor: colors.accentLine }]
-          : { backgroundColor: colors.card, borderColor: colors.divider },
-      ]}
+      style={[styles.card, surface]}
       testID="voice-option"
     >
-      <VoiceSummary name={voice.name} detail={detail} />
+      <VoiceSummary voiceId={voice.id} name={voice.name} detail={detail} />
       <View style={styles.tick}>
         {checked && <Icon name="check-circle" color="accent" size={TICK_SIZE} />}
       </View>
@@ -52,9 +47,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,
-    padding: space.md + 1,
+    padding: space.md,
   },
-  // The padding gives way to the border, so that nothing moves.
-  checked: { borderWidth: 2, padding: space.md },
   tick: { width: TICK_SIZE },
 });

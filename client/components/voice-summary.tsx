@@ -1,30 +1,37 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { space } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
 import type { Voice } from "@shared/voices/voice";
 
 import { AppText } from "./app-text";
 import { VoiceAvatar } from "./voice-avatar";
+
+/** In a narrower window, at normal text size, the words need the avatar's room. */
+const ROOMY_WINDOW = 240;
 
 export function describeVoice({ description, kind }: Voice): string {
   return description ?? (kind === "imported" ? "Imported from a voice card" : "Recorded by you");
 }
 
 interface VoiceSummaryProps {
+  voiceId: string;
   name: string;
   detail: string;
-  /** Leaves the avatar out, where large text needs its room. */
+  /** Leaves the avatar out, as in a narrow pane. */
   wordsOnly?: boolean;
   /** Of the name. */
   testID?: string;
 }
 
 /** A voice's avatar, name and a line about it. It fills the row that it is put in. */
-export function VoiceSummary({ name, detail, wordsOnly, testID }: VoiceSummaryProps): ReactElement {
+export function VoiceSummary(props: VoiceSummaryProps): ReactElement {
+  const { voiceId, name, detail, wordsOnly, testID } = props;
+  const roomy = useWindowDimensions().width / useTheme().textScale >= ROOMY_WINDOW;
   return (
     <View style={styles.summary}>
-      {!wordsOnly && <VoiceAvatar name={name} />}
+      {roomy && !wordsOnly && <VoiceAvatar voiceId={voiceId} name={name} />}
       <View style={styles.words}>
         <AppText variant="subheading" testID={testID}>
           {name}

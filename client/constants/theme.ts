@@ -21,6 +21,8 @@ const light = {
   /** Gold as text or an icon. */
   accent: "#7D6210",
   accentTint: "#F8F1D8",
+  /** A chosen card. On navy, that much thin gold would look grey, as if disabled. */
+  chosen: "#F8F1D8",
   /** Gold as a bar or a line: 3:1 on a card. */
   accentLine: "#B08A14",
   /** What `accentLine` has yet to fill. */
@@ -49,6 +51,7 @@ const dark: Palette = {
   onGold: "#0F1C3F",
   accent: "#E5C95C",
   accentTint: "#3B4147",
+  chosen: "#27406B",
   accentLine: "#E5C95C",
   track: "#465A7D",
   good: "#6BE9D2",

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -12,6 +12,8 @@ import { useAttempt } from "@/hooks/use-attempt";
 import { useWideWindow } from "@/hooks/use-wide-window";
 import type { RootScreenProps } from "@/navigation/routes";
 import type { Voice } from "@shared/voices/voice";
+
+const FULL_WINDOW_ROWS = 12;
 
 function groupOf({ favorite, kind }: Voice): string {
   if (favorite) return "Favorites";
@@ -41,6 +43,19 @@ export function VoicePickerScreen({ navigation }: RootScreenProps<"VoicePicker">
   const columns = useWideWindow() ? 2 : 1;
   const rows = inRows(picker, columns);
 
+  const list = useRef<FlatList<Row>>(null);
+  const revealed = useRef(false);
+  const chosenRow = rows.findIndex((row) => row.voices.some(({ id }) => id === chosen.id));
+
+  /** The list opens with the chosen voice in view, a frame after it has measured its rows. */
+  function handleChosenLayout(): void {
+    if (revealed.current) return;
+    revealed.current = true;
+    requestAnimationFrame(() =>
+      list.current?.scrollToIndex({ index: chosenRow, viewPosition: 0.5, animated: false }),
+    );
+  }
+
   function handleChoose(voice: Voice): void {
     attempt("Your choice could not be saved", async () => {
       await voices.choose(voice.id);
@@ -50,13 +65,14 @@ export function VoicePickerScreen({ navigation }: RootScreenProps<"VoicePicker">
 
   return (
     <Screen
-      title="Voice"
+      title="Pick a voice"
       onBack={navigation.goBack}
       footer={error ? <Notice tone="error" message={error} /> : null}
       scrolls={false}
       testID="voice-picker-screen"
     >
       <FlatList
+        ref={list}
         role="radiogroup"
         aria-label="Voice"
         data={rows}
@@ -73,7 +89,10 @@ export function VoicePickerScreen({ navigation }: RootScreenProps<"VoicePicker">
                 {row.group}
               </AppText>
             )}
-            <View style={styles.row}>
+            <View
+              style={styles.row}
+              onLayout={index === chosenRow ? handleChosenLayout : undefined}
+            >
               {row.voices.map((voice) => (
                 <View key={voice.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
                   <VoiceOption
@@ -87,7 +106,10 @@ export function VoicePickerScreen({ navigation }: RootScreenProps<"VoicePicker">
             </View>
           </>
         )}
-        initialNumToRender={12}
+        initialNumToRender={chosenRow + FULL_WINDOW_ROWS}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+        }
         style={styles.list}
         contentContainerStyle={styles.content}
       />

@@ -48,7 +48,7 @@ export function DeliveryCard(props: DeliveryCardProps): ReactElement {
           style={styles.voice}
           testID="voice-picker"
         >
-          <VoiceSummary name={voice.name} detail={detail} />
+          <VoiceSummary voiceId={voice.id} name={voice.name} detail={detail} />
           <Icon name="chevron-right" color="secondary" />
         </AppPressable>
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { Card } from "@/components/card";
+import { Card, useCardSurface } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { IconDisc } from "@/components/icon-disc";
 import { InfoRow } from "@/components/info-row";
@@ -19,9 +19,7 @@ const CONSENT = "I have the right and the speaker's consent";
 export function ConsentStep({ enrollment, header }: StepProps): ReactElement {
   const { colors } = useTheme();
   const [agreed, setAgreed] = useState(false);
-  const row = agreed
-    ? { backgroundColor: colors.accentTint, borderColor: colors.accentLine }
-    : { backgroundColor: colors.card, borderColor: colors.divider };
+  const row = useCardSurface(agreed);
   const box = agreed
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { borderColor: colors.outline };
@@ -81,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
     padding: space.md,
-    borderWidth: 2,
+    borderWidth: 1,
     borderRadius: radius.card,
   },
   box: {

@@ -38,7 +38,7 @@ export function SaveStep({
   const footer = (
     <>
       {error && <Notice tone="error" message={error} testID="save-error" />}
-      <Button title="Save voice" icon="check" disabled={busy} onPress={handleSave} />
+      <Button title="Save voice" disabled={busy} onPress={handleSave} />
     </>
   );
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
 
-import { Dialog } from "@/components/dialog";
+import { LeaveDialog } from "./leave-dialog";
 
 interface LeaveGuard {
   /** Calls `leave`, after a question if that would lose work. */
@@ -24,15 +24,9 @@ export function useLeaveGuard(hasWork: boolean): LeaveGuard {
   }, [exit]);
 
   const dialog = exit && !exit.confirmed && (
-    <Dialog
-      icon="mic-off"
-      tone="error"
-      title="Leave this recording?"
-      message="What you have recorded is not saved yet."
-      confirm={{ title: "Leave", onPress: () => setExit({ ...exit, confirmed: true }) }}
-      closeTitle="Stay"
-      onClose={() => setExit(null)}
-      testID="leave-enrollment"
+    <LeaveDialog
+      onLeave={() => setExit({ ...exit, confirmed: true })}
+      onStay={() => setExit(null)}
     />
   );
   return { guard, dialog };

@@ -34,8 +34,8 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
 
   const text = previewOf(entry.snippet);
   const fromLab = entry.source === "lab";
-  const duration = formatDuration(entry.durationMs);
-  const made = formatDateTime(entry.createdAt) + (fromLab ? " ·\u00a0Lab" : "");
+  const facts = formatDuration(entry.durationMs) + (fromLab ? " · Lab" : "");
+  const made = formatDateTime(entry.createdAt);
   // The detail pane tells of its own entry's sound.
   const error = deleting.error ?? (selected ? null : playback.error);
 
@@ -49,16 +49,15 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
     },
   ];
 
-  const chosen = { backgroundColor: colors.accentTint, borderColor: colors.accentLine };
   return (
     <View style={styles.entry} testID="history-row">
       <SwipeRow actions={actions}>
-        <Card style={[styles.card, selected && chosen]}>
+        <Card chosen={selected} style={styles.card}>
           <View
             style={[styles.edge, { backgroundColor: colors[fromLab ? "good" : "accentLine"] }]}
           />
           <AppPressable
-            label={[entry.voiceNameSnapshot, duration, text, made].join(", ")}
+            label={[entry.voiceNameSnapshot, facts, text, made].join(", ")}
             accessibilityHint="Opens the result"
             aria-current={selected}
             onPress={() => onOpen(entry.id)}
@@ -69,8 +68,8 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
               <AppText variant="overline" color="accent" numberOfLines={1} style={styles.voice}>
                 {entry.voiceNameSnapshot}
               </AppText>
-              <AppText variant="caption" color="secondary" tabular style={styles.duration}>
-                {duration}
+              <AppText variant="caption" color="secondary" tabular>
+                {facts}
               </AppText>
             </View>
             <AppText variant="control" numberOfLines={2} testID="history-text">
@@ -110,8 +109,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", padding: 0, gap: 0, overflow: "hidden" },
   edge: { width: space.xs },
   words: { flex: 1, justifyContent: "space-between", gap: space.xs, padding: space.md },
-  strip: { flexDirection: "row", gap: space.sm },
+  strip: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   voice: { flexShrink: 1 },
-  duration: { flexShrink: 0 },
   controls: { justifyContent: "space-between", paddingRight: space.md, paddingBottom: space.md },
 });

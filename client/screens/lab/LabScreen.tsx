@@ -106,22 +106,23 @@ export function LabScreen({ navigation }: TabScreenProps<"Lab">): ReactElement {
       {!hasPane && results}
     </Screen>
   );
-  if (wide && !hasPane) return form;
 
   return (
     <ListDetail
       list={form}
       detail={
-        <Screen scrollRef={scroller}>
-          {results ?? (
-            <EmptyState
-              icon="sliders"
-              title="Hear voices side by side"
-              message="Type a line and run it. Each voice says it with the same seed."
-              testID="lab-empty"
-            />
-          )}
-        </Screen>
+        hasPane && (
+          <Screen scrollRef={scroller}>
+            {results ?? (
+              <EmptyState
+                icon="sliders"
+                title="Hear voices side by side"
+                message="Type a line and run it. Each voice says it with the same seed."
+                testID="lab-empty"
+              />
+            )}
+          </Screen>
+        )
       }
     />
   );

@@ -30,7 +30,7 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
     state.voices.find(({ id }) => id === row.voiceId),
   );
   const inUse = useStore(voices.store, ({ chosen }) => chosen.id === row.voiceId);
-  const { colors, textScale } = useTheme();
+  const { textScale } = useTheme();
   const { error, attempt } = useAttempt();
   const name = voice?.name ?? row.voiceNameSnapshot;
 
@@ -58,9 +58,8 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
     />
   );
 
-  const chosen = { backgroundColor: colors.accentTint, borderColor: colors.accentLine };
   return (
-    <Card style={[styles.card, inUse && chosen]} testID="lab-row">
+    <Card chosen={inUse} style={styles.card} testID="lab-row">
       <View style={styles.voice}>
         {voice && textScale > LARGE_TEXT ? (
           <AppText variant="subheading" style={styles.name} testID="lab-row-name">
@@ -68,6 +67,7 @@ export function LabRowCard({ row, onVoiceChosen }: LabRowCardProps): ReactElemen
           </AppText>
         ) : (
           <VoiceSummary
+            voiceId={row.voiceId}
             name={name}
             detail={voice ? describeVoice(voice) : "Voice deleted"}
             testID="lab-row-name"

@@ -49,7 +49,7 @@ export function VoiceSheet({ onClose }: { onClose: () => void }): ReactElement {
       {/* It covers the tab bar, so it has safe areas of its own. */}
       <BottomTabBarHeightContext value={undefined}>
         <SafeAreaProvider>
-          <Screen title="Voices" onBack={onClose} footer={footer} scrolls={false} narrow>
+          <Screen title="Lab voices" onBack={onClose} footer={footer} scrolls={false} narrow>
             <ListHeading
               title={`${ids.length} of ${MAX_LAB_VOICES} chosen`}
               action={{

@@ -73,6 +73,7 @@ function LoadedResult({ generation, autoPlay, onRegenerated }: LoadedResultProps
         <Card>
           <View style={styles.voice}>
             <VoiceSummary
+              voiceId={generation.voiceId}
               name={generation.voiceNameSnapshot}
               detail={formatDateTime(generation.createdAt)}
               testID="result-voice"

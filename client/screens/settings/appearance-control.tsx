@@ -26,7 +26,7 @@ interface AppearanceControlProps {
 export function AppearanceControl({ appearance, onChange }: AppearanceControlProps): ReactElement {
   const { colors, scheme, textScale } = useTheme();
   const inRow = useWindowDimensions().width >= ROW_WIDTH * textScale;
-  const chosen = { backgroundColor: colors.accentTint, borderColor: colors.accentLine };
+  const chosen = { backgroundColor: colors.chosen, borderColor: colors.accentLine };
   return (
     <>
       <SettingRow

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Dialog } from "@/components/dialog";
 import { ListDetail } from "@/components/list-detail";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
@@ -11,6 +10,7 @@ import { useWideWindow } from "@/hooks/use-wide-window";
 import type { TabScreenProps } from "@/navigation/routes";
 
 import { EnrollmentFlow } from "../enrollment/enrollment-flow";
+import { LeaveDialog } from "../enrollment/leave-dialog";
 import { useCardImport } from "./use-card-import";
 import { useVoiceActions } from "./use-voice-actions";
 import { VoiceDetail } from "./voice-detail";
@@ -101,16 +101,7 @@ export function VoicesScreen({ navigation }: TabScreenProps<"Voices">): ReactEle
       {question && <VoiceDialog {...question} onAction={onAction} onClose={closeQuestion} />}
       {cardImport.dialog}
       {nextPane && (
-        <Dialog
-          icon="mic-off"
-          tone="error"
-          title="Leave this recording?"
-          message="Anything that you have recorded will be lost."
-          confirm={{ title: "Leave", onPress: () => replacePane(nextPane) }}
-          closeTitle="Stay"
-          onClose={() => setNextPane(null)}
-          testID="leave-enrollment"
-        />
+        <LeaveDialog onLeave={() => replacePane(nextPane)} onStay={() => setNextPane(null)} />
       )}
     </>
   );

@@ -30,7 +30,7 @@ export function VoiceDetail({ voice, onAction }: VoiceDetailProps): ReactElement
     <Screen testID="voice-detail">
       <Card style={styles.profile}>
         <View style={styles.identity}>
-          <VoiceAvatar name={name} size={104} />
+          <VoiceAvatar voiceId={voice.id} name={name} size={104} />
           <View style={styles.words}>
             <AppText variant="headline" role="heading" centered>
               {name}

@@ -86,7 +86,13 @@ const styles = StyleSheet.create({
   content: { paddingTop: space.xs, paddingBottom: space.lg },
   empty: { paddingVertical: 0 },
   buttons: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.md },
+  button: {
+    minWidth: "45%",
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+  },
   item: { paddingTop: space.sm, gap: space.sm },
   group: { paddingTop: space.lg, paddingHorizontal: space.xs },
 });

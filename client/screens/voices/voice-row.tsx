@@ -2,11 +2,12 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
+import { Card } from "@/components/card";
 import { FavoriteButton } from "@/components/favorite-button";
 import { Icon } from "@/components/icon";
 import { SwipeRow } from "@/components/swipe-row";
 import { VoiceSummary } from "@/components/voice-summary";
-import { radius, space, type ColorName } from "@/constants/theme";
+import { space, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import type { Voice, VoiceKind } from "@shared/voices/voice";
 
@@ -42,13 +43,9 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
   const room = useWindowDimensions().width / textScale;
   const detail = detailOf(voice);
   const { tiles, favorite } = actionsFor(voice, onAction);
-  const surface = {
-    backgroundColor: selected ? colors.accentTint : colors.card,
-    borderColor: selected ? colors.accentLine : colors.divider,
-  };
   return (
     <SwipeRow actions={tiles} quickAction={favorite} testID="voice-row">
-      <View style={[styles.card, surface]}>
+      <Card chosen={!!selected} style={styles.card}>
         <View style={[styles.edge, { backgroundColor: colors[EDGE_COLORS[voice.kind]] }]} />
         <AppPressable
           label={`${voice.name}, ${detail}`}
@@ -57,6 +54,7 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
           style={styles.summary}
         >
           <VoiceSummary
+            voiceId={voice.id}
             name={voice.name}
             detail={detail}
             wordsOnly={selected !== null && room < ROOMY_PANES}
@@ -75,7 +73,7 @@ export const VoiceRow = memo(function VoiceRow(props: VoiceRowProps): ReactEleme
             </AppPressable>
           )}
         </View>
-      </View>
+      </Card>
     </SwipeRow>
   );
 });
@@ -87,8 +85,8 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    borderRadius: radius.card,
-    borderWidth: 1,
+    paddingVertical: 0,
+    gap: 0,
   },
   edge: { position: "absolute", top: 0, bottom: 0, left: 0, width: space.xs },
   summary: { flex: 1, flexDirection: "row", paddingVertical: space.md },
