@@ -30,7 +30,9 @@ describe.each(["ios", "android"])("the production bundle for %s", (platform) => 
   });
 
   it("holds nothing of dev/ or test/, and no package that only they use", () => {
-    const barred = ["dev", "test", ...Object.keys(devDependencies).map((n) => `node_modules/${n}`)];
+    const { dependencies } = JSON.parse(readText(ROOT, "node_modules/react-native/package.json"));
+    const devOnly = Object.keys(devDependencies).filter((name) => !(name in dependencies));
+    const barred = ["dev", "test", ...devOnly.map((name) => `node_modules/${name}`)];
     expect(
       sources().filter((path) => barred.some((folder) => path.startsWith(`/${folder}/`))),
     ).toEqual([]);

@@ -12,7 +12,6 @@ import type { Typesetter } from "./typesetter";
 
 const BAR_WIDTH = 11;
 const BAR_PITCH = 22;
-const PROGRESS_HEIGHT = 8;
 /** A new page of the caption fades in over this time, while it rises by this many pixels. */
 const ENTRANCE_MS = 160;
 const ENTRANCE_RISE = 14;
@@ -91,11 +90,6 @@ export function composeFrames(
       canvas.drawImage(backdrop, 0, 0, copy);
       drawCaption(timeMs);
       drawWaveform(timeMs);
-      const width = (VIDEO_SIDE * timeMs) / scene.durationMs;
-      canvas.drawRect(
-        { x: 0, y: VIDEO_SIDE - PROGRESS_HEIGHT, width, height: PROGRESS_HEIGHT },
-        gold,
-      );
     },
 
     posterMs() {

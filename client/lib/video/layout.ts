@@ -17,9 +17,9 @@ export interface Layout {
 export function layoutOf(hasPicture: boolean, captioned: boolean): Layout {
   return {
     caption: hasPicture
-      ? { y: 858, anchor: 1, fontSize: 54, maxLines: 2 }
-      : { y: 490, anchor: 0.5, fontSize: 72, maxLines: 4 },
-    waveform: hasPicture ? { y: 944, height: 128 } : { y: 880, height: 200 },
+      ? { y: 850, anchor: 1, fontSize: 54, maxLines: 2 }
+      : { y: 490, anchor: 0.5, fontSize: 78, maxLines: 3 },
+    waveform: hasPicture ? { y: 948, height: 128 } : { y: 880, height: 200 },
     shade: captioned ? { from: 440, to: 750 } : { from: 700, to: 940 },
   };
 }

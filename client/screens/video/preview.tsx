@@ -6,16 +6,20 @@ import { Notice } from "@/components/notice";
 import { brand, radius, space } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
 import { useTheme } from "@/contexts/theme-context";
+import { useWideWindow } from "@/hooks/use-wide-window";
 import { describeError } from "@shared/errors";
 import type { VideoLook } from "@shared/video/video";
 
 /** What the header and the main button take of the window's height, in points. */
 const CHROME_HEIGHT = 260;
+/** In one column the square also leaves room for most of the card under it. */
+const CARD_ROOM = 70;
 const LEAST_SIDE = 200;
 
 /** The square in which the poster or the video stands. It never outgrows the window. */
 export function Stage({ children }: { children: ReactNode }): ReactElement {
-  const maxWidth = Math.max(LEAST_SIDE, useWindowDimensions().height - CHROME_HEIGHT);
+  const taken = CHROME_HEIGHT + (useWideWindow() ? 0 : CARD_ROOM);
+  const maxWidth = Math.max(LEAST_SIDE, useWindowDimensions().height - taken);
   const borderColor = useTheme().colors.divider;
   return <View style={[styles.stage, { maxWidth, borderColor }]}>{children}</View>;
 }
