@@ -21,7 +21,7 @@ const forbidImports = (...patterns) => ({ "no-restricted-imports": ["error", { p
 const notOnHermes = { message: "Hermes, the phone's JavaScript engine, lacks it." };
 
 module.exports = defineConfig([
-  globalIgnores(["**/dist", "**/.expo", "dev/public", "ios", "android", "test-results"]),
+  globalIgnores(["**/dist", "**/.expo", "ios", "android", "test-results"]),
   expo,
   prettier,
   { rules: { "no-empty": "error", eqeqeq: "error" } },
