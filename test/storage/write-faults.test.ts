@@ -22,6 +22,8 @@ const ACTIONS: Record<string, (studio: Studio) => Promise<unknown>> = {
     if (outcome.state === "error") throw new Error(outcome.message);
   },
   "a new voice": (studio) => studio.voices.add(newVoice("New", { picture })),
+  "an import": (studio) => studio.voices.add(newVoice("Mine", { kind: "imported", picture })),
+  "deleting an entry": ({ history }) => history.remove(history.store.getState().entries[0].id),
   "a rename": (studio) => studio.voices.rename(voiceOf(studio), "Renamed"),
   "a new picture": (studio) => studio.voices.setPicture(voiceOf(studio), new Uint8Array(9)),
   "a re-recording": (studio) =>

@@ -1,7 +1,7 @@
 import type { Database } from "@shared/storage/database";
 import type { FileStore } from "@shared/storage/file-store";
 
-export type DiskFault = "full" | "kill";
+type DiskFault = "full" | "kill";
 
 /** Stands between the app and its real files and database, to fail from a chosen write on. */
 export function createFaultyDisk() {

@@ -33,12 +33,17 @@ export class App {
       const folders = [
         { at: "", handle: await root.getDirectoryHandle(documents, { create: true }) },
       ];
-      for (const { at, handle } of folders) {
+      // The app may remove a file or a folder between its listing and the look at it.
+      const skipIfGone = (error: DOMException) => {
+        if (error.name !== "NotFoundError") throw error;
+      };
+      const visit = async ({ at, handle }: (typeof folders)[number]) => {
         for await (const [name, entry] of handle.entries()) {
           if (entry.kind === "directory") folders.push({ at: `${at}${name}/`, handle: entry });
-          else sizes[at + name] = (await entry.getFile()).size;
+          else await entry.getFile().then(({ size }) => (sizes[at + name] = size), skipIfGone);
         }
-      }
+      };
+      for (const folder of folders) await visit(folder).catch(skipIfGone);
       return sizes;
     }, DOCUMENTS);
   }
@@ -57,6 +62,24 @@ export class App {
       [DOCUMENTS, ...path.split("/")],
     );
     return Buffer.from(dataUrl.slice(dataUrl.indexOf(",") + 1), "base64");
+  }
+
+  /** All that is stored but the model, SQLite's file and the settings included. For small tests. */
+  async storedBytes() {
+    const parts = await this.page.evaluate(async () => {
+      const found = [[...new TextEncoder().encode(JSON.stringify(localStorage))]];
+      const folders = [await navigator.storage.getDirectory()];
+      for (const folder of folders) {
+        for await (const entry of folder.values()) {
+          if (entry.kind === "directory") folders.push(entry);
+          else if (!entry.name.endsWith(".onnx")) {
+            found.push([...new Uint8Array(await (await entry.getFile()).arrayBuffer())]);
+          }
+        }
+      }
+      return found;
+    });
+    return Buffer.concat(parts.map((part) => Buffer.from(part)));
   }
 
   /** Playwright keeps every page visible, so this tells the page what a change of tabs would. */
