@@ -7,7 +7,7 @@ interface HttpResponse {
 }
 
 /** What expo/fetch, the browser's fetch and Node's have in common. */
-export type StreamingFetch = (
+type StreamingFetch = (
   url: string,
   init: {
     method: string;

@@ -5,7 +5,7 @@ import { MODEL_PATH } from "./manifest";
 import { RefusalError, type ByteRange } from "./model-source";
 import { createSpeedMeter } from "./speed-meter";
 
-export interface TransferOptions {
+interface TransferOptions {
   signal: AbortSignal;
   /** Between reports of progress. */
   tickMs: number;

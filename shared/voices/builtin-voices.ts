@@ -1,6 +1,6 @@
 export type Accent = "us" | "gb";
 
-export interface BuiltinVoice {
+interface BuiltinVoice {
   /** The voice's name in the model's release. Stored in the database, so it never changes. */
   key: string;
   name: string;

@@ -9,7 +9,7 @@ import { voiceNameProblem } from "./voice-name";
 
 export const CARD_VERSION = 1;
 export const INVALID_CARD = "This isn't a valid voice card";
-export const MAX_CARD_BYTES = 1_000_000;
+const MAX_CARD_BYTES = 1_000_000;
 /** In pixels. */
 export const MAX_PICTURE_SIDE = 256;
 

@@ -1,7 +1,7 @@
 import { UserError } from "../errors";
 
 /** In Unicode code points. */
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 function tidy(typed: string): string {
   return typed
