@@ -46,7 +46,7 @@ export function FigureStrip({ figures, even }: FigureStripProps): ReactElement {
             {label}
           </AppText>
           <AppText
-            variant="subheading"
+            variant={stacked ? "control" : "subheading"}
             color={highlighted ? "accent" : "text"}
             tabular
             testID={testID}
