@@ -44,6 +44,7 @@ export async function cloneVoice(
 ): Promise<Uint8Array> {
   const speaker = await listenTo(workshop.run, recording, workshop.atlas.mixture);
   try {
+    await workshop.release();
     return await fitTo(workshop, speaker, passage, onProgress);
   } finally {
     forget(speaker);

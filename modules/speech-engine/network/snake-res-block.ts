@@ -24,10 +24,16 @@ export function snakeResBlock(
     const activate = snake(module.graph, channels);
     const { scale, shift } = adaIn(style(module.at(`adain${half}.${i}`)), x.moments);
     const toZ = { scale: scale.mul(alpha), shift: shift.mul(alpha) };
+    // Laid out anew on each run, by the two transpositions that the runtime does fast. Done once at
+    // load, it would cost 170 MB.
     const weight = conv
-      .get("weight")
-      .transpose(2, 1, 0)
-      .div(alpha.reshape([-1, 1]));
+      .get("weight", [channels, channels * taps])
+      .after(x.rows)
+      .transpose(1, 0)
+      .reshape([channels, -1])
+      .div(alpha.reshape([-1, 1]))
+      .reshape([channels, taps, channels])
+      .transpose(1, 0, 2);
     const dilation = half === 1 ? DILATIONS[i] : 1;
     return convolution(
       x,

@@ -4,8 +4,8 @@ import type { Value } from "../graph/value";
 /** Table entries in a radian. The error in sin² is then at most 0.0005. */
 export const SNAKE_UNITS = 1024;
 
-/** The table reaches this many radians either way. Speech stays under a tenth of it. */
-const REACH = 512;
+/** The table reaches this many radians either way. Speech stays under a fifth of it. */
+const REACH = 128;
 
 /** The runtime gives each row of the table to one thread. */
 const COPIES = 4;
