@@ -82,19 +82,21 @@ test("a full tour asks nothing of any host, and what is deleted is gone from sto
   // In pieces, since SQLite spreads a long value over several pages.
   const fingerprint = Buffer.from(readCard(card).fingerprint);
   const traces = [64, 512, 1536].map((at) => fingerprint.subarray(at, at + 32));
-  const stored = async () => {
-    const bytes = await app.storedBytes();
-    return [...traces, "marzipan"].map((trace) => bytes.includes(trace));
-  };
-  expect(await stored()).toEqual([true, true, true, true]);
+  // Reading fails while the app is writing, so an error is tried again too.
+  const expectStored = (stored: boolean) =>
+    expect(async () => {
+      const bytes = await app.storedBytes();
+      for (const trace of [...traces, "marzipan"]) expect(bytes.includes(trace)).toBe(stored);
+    }).toPass({ timeout: 20_000 });
+  await expectStored(true);
 
   await deleteVoice(app, "Ada");
   await deleteVoice(app, "Ada (2)");
   await page.getByTestId("tab-history").click();
   await app.button("Clear all").click();
   await page.getByTestId("clear-history").getByRole("button", { name: "Clear all" }).click();
-  await expect.poll(stored).toEqual([false, false, false, false]);
   await expect.poll(async () => Object.keys(await app.files())).toEqual([MODEL_PATH]);
+  await expectStored(false);
 
   // What remains is the page fetching its own code, which on a phone is installed.
   const sent = requests.filter(({ url }) => url.protocol.startsWith("http"));
