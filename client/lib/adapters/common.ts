@@ -12,9 +12,17 @@ import type { Platform } from "@shared/platform";
 /** On a phone it lies in `SQLite/` under the document directory. */
 const DATABASE_NAME = "hushwren.db";
 
-type CommonAdapters = Omit<
+type CommonAdapters = Pick<
   Platform,
-  "files" | "synth" | "audioEncoder" | "shareSheet" | "lifecycle" | "modelUrl" | "modelManifest"
+  | "database"
+  | "keyValues"
+  | "network"
+  | "keepAwake"
+  | "modelSource"
+  | "sha256"
+  | "memoryBytes"
+  | "newId"
+  | "randomSeed"
 >;
 
 /** The adapters whose Expo modules work alike on a phone and in a browser. */
