@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -19,6 +19,7 @@ import { playHaptic, type Haptic } from "@/lib/haptics";
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_DIMMING = 0.2;
+const DOUBLE_TAP_MS = 300;
 
 export interface AppPressableProps extends Omit<
   PressableProps,
@@ -50,7 +51,14 @@ export function AppPressable({
     transform: [{ scale: 1 - shrink * pressed.get() }],
   }));
 
+  const lastPress = useRef({ label, atMs: -Infinity });
+
   function handlePress(): void {
+    // The second half of a double tap was not meant for what the first made of the control:
+    // Download becomes Pause, and Record becomes Stop. Play and Pause may be as quick as they like.
+    const [last, atMs] = [lastPress.current, performance.now()];
+    if (haptic !== "play" && last.label !== label && atMs - last.atMs < DOUBLE_TAP_MS) return;
+    lastPress.current = { label, atMs };
     if (haptic !== "none") playHaptic(haptic);
     onPress();
   }

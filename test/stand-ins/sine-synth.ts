@@ -41,7 +41,7 @@ function tone(chunk: TextChunk, voice: VoiceSource, seed: number): Float32Array 
 }
 
 /** A well-formed fingerprint. Each 32-bit `variant` gives another. */
-export function sineFingerprint(variant: number): Uint8Array {
+function sineFingerprint(variant: number): Uint8Array {
   return encodeFingerprint({
     pitch: Float32Array.of(100 + ((variant >>> 0) % 150)),
     pitchRange: Float32Array.of(1),

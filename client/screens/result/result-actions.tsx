@@ -95,5 +95,11 @@ export function ResultActions(props: ResultActionsProps): ReactElement {
 const styles = StyleSheet.create({
   actions: { gap: space.sm },
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  pill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md, paddingVertical: space.md },
+  pill: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "45%",
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+  },
 });

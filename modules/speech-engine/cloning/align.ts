@@ -31,15 +31,11 @@ const ALIGN = defineProgram({
   },
 });
 
-/** With a jump this often, in frames of speech, the speaker was not reading the passage. */
-const OFF_SCRIPT_RUN = 25;
-
 export interface Alignment {
   /** For each 25 ms frame of the take, the frame of the engine's reading that says the same. */
   path: Int32Array;
   /** The mean distance between the frames of speech that are paired. */
   mismatch: number;
-  readsPassage: boolean;
   /** How much faster the speaker talks than the engine did, pauses aside. */
   pace: number;
 }
@@ -58,7 +54,6 @@ export async function align(run: RunProgram, take: Measures, said: Measures): Pr
   return {
     path,
     mismatch: sum(distances) / distances.length,
-    readsPassage: near.length > (moves.length - near.length) * OFF_SCRIPT_RUN,
-    pace: sum(near) / near.length,
+    pace: near.length > 0 ? sum(near) / near.length : 1,
   };
 }

@@ -114,7 +114,7 @@ function inSpeakersManner({ melody }: Speaker, { voice, rehearsal, alignment }: 
   const widening = melody.spread / (summarisePitch(rehearsal.pitch)?.spread || melody.spread);
   return {
     ...voice,
-    speed: voice.speed.map((speed) => speed * (alignment.readsPassage ? alignment.pace : 1)),
+    speed: voice.speed.map((speed) => speed * alignment.pace),
     pitchRange: voice.pitchRange.map((range) => range * (widening || 1)),
   };
 }

@@ -101,7 +101,7 @@ function writeEntry([key, value]: [string, string | number], out: PbfWriter): vo
   out.writeStringField(2, String(value));
 }
 
-export function writePort({ name, type, shape }: PortProto, out: PbfWriter): void {
+function writePort({ name, type, shape }: PortProto, out: PbfWriter): void {
   const writeSize = (size: number | null): void => {
     if (size !== null) out.writeVarintField(1, size);
   };

@@ -7,7 +7,7 @@ import type { Module } from "./weights";
 export const STEP_SAMPLES = 300;
 
 /** In hertz. A lower pitch means that there is no voice. */
-export const VOICED_ABOVE = 10;
+const VOICED_ABOVE = 10;
 
 const HARMONICS = 9;
 const SINE_LEVEL = 0.1;

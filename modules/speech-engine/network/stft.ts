@@ -4,7 +4,7 @@ import type { Module } from "./weights";
 
 /** The generator's tiny Fourier transform: a Hann window of 20 samples, every 5. */
 const SIZE = 20;
-export const HOP = 5;
+const HOP = 5;
 const BINS = SIZE / 2 + 1;
 const OVERLAP = SIZE / HOP;
 

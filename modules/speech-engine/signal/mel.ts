@@ -11,7 +11,7 @@ export interface MelScale {
   top: number;
 }
 
-export const TONE_SCALE: MelScale = { bands: TONE_BANDS, top: SAMPLE_RATE / 2 };
+const TONE_SCALE: MelScale = { bands: TONE_BANDS, top: SAMPLE_RATE / 2 };
 
 const toMel = (hertz: number): number => Math.log(1 + hertz / 700);
 

@@ -11,13 +11,13 @@ import { expect, test as base } from "./fixtures";
 /** Chromium plays this file as its microphone, in a loop, and reads it anew at each opening. */
 const SOUND_FILE = join(tmpdir(), `hushwren-microphone-${process.pid}.wav`);
 
-export const MICROPHONE_FLAGS = [
+const MICROPHONE_FLAGS = [
   "--use-fake-device-for-media-stream",
   `--use-file-for-fake-audio-capture=${SOUND_FILE}`,
 ];
 
 /** Chromium's own microphone and permission, with a file for sound. */
-export class FileMicrophone {
+class FileMicrophone {
   private constructor(readonly page: Page) {}
 
   /** Call it before the page loads. The permission starts as granted. */
