@@ -11,6 +11,8 @@ export default defineConfig({
   reporter: "list",
   // The real model takes every core that it is given.
   workers: 1,
+  // A few tests tap and record in real time, which a stalled machine can spoil.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

@@ -1,7 +1,8 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -14,12 +15,12 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { motion, sizes } from "@/constants/theme";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { playHaptic, type Haptic } from "@/lib/haptics";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_DIMMING = 0.2;
-const DOUBLE_TAP_MS = 300;
 
 export interface AppPressableProps extends Omit<
   PressableProps,
@@ -51,14 +52,11 @@ export function AppPressable({
     transform: [{ scale: 1 - shrink * pressed.get() }],
   }));
 
-  const lastPress = useRef({ label, atMs: -Infinity });
+  // Play and Pause count as one label: they may follow each other as quickly as they like.
+  const isMeant = useDoubleTapGuard(haptic === "play" ? haptic : label);
 
-  function handlePress(): void {
-    // The second half of a double tap was not meant for what the first made of the control:
-    // Download becomes Pause, and Record becomes Stop. Play and Pause may be as quick as they like.
-    const [last, atMs] = [lastPress.current, performance.now()];
-    if (haptic !== "play" && last.label !== label && atMs - last.atMs < DOUBLE_TAP_MS) return;
-    lastPress.current = { label, atMs };
+  function handlePress(event: GestureResponderEvent): void {
+    if (!isMeant(event)) return;
     if (haptic !== "none") playHaptic(haptic);
     onPress();
   }

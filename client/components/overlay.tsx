@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
+import { InOverlayContext } from "@/hooks/use-double-tap-guard";
 
 interface OverlayProps extends Pick<ModalProps, "visible" | "onDismiss"> {
   /** What a screen reader calls it. */
@@ -56,7 +57,7 @@ export function Overlay(props: OverlayProps): ReactElement {
               style={StyleSheet.absoluteFill}
             />
           )}
-          {children}
+          <InOverlayContext value>{children}</InOverlayContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

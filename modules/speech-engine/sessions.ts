@@ -15,6 +15,8 @@ export class Sessions {
   /** Time spent loading so far, which is no part of a job's measured time. */
   loadingMs = 0;
   private readonly loaded = new Map<Program, OpenProgram>();
+  /** Kept through a release: they are small, and building one holds the thread. */
+  private readonly graphs = new Map<Program, Uint8Array>();
   private readonly inTurn = createMutex();
 
   constructor(private readonly host: EngineHost) {}
@@ -46,7 +48,9 @@ export class Sessions {
   private async load(program: Program): Promise<OpenProgram> {
     const start = performance.now();
     const runtime = await this.host.loadRuntime();
-    const session = await runtime.openSession(program.name, encodeProgram(program), {
+    const graph = this.graphs.get(program) ?? encodeProgram(program);
+    this.graphs.set(program, graph);
+    const session = await runtime.openSession(program.name, graph, {
       intraOpNumThreads: program.light ? 1 : this.host.threads,
       // Shapes differ from run to run, so a planned layout would only hold memory.
       enableMemPattern: false,

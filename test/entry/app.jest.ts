@@ -25,8 +25,12 @@ import { picker, shared, sheet } from "./native/system";
 const CARD = path.join(__dirname, "../fixtures/release-1/clone.voicecard");
 const PATIENCE = { timeout: 60_000, interval: 250 };
 
+/** Each touch lands elsewhere, or the app would take two in a row for a double tap. */
+let touches = 0;
+const touch = () => ({ nativeEvent: { pageX: 0, pageY: 50 * touches++ } });
+
 async function press(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }, PATIENCE));
+  await fireEventAsync.press(await screen.findByRole("button", { name }, PATIENCE), touch());
 }
 
 function loudSeconds(m4a: string) {
@@ -60,16 +64,16 @@ test("the phone's entry downloads the model, speaks, plays, shares and imports a
   expect(shared[0].bytes).toEqual(new Uint8Array(fs.readFileSync(audio.heard[0])));
 
   await press("Back");
-  await fireEventAsync.press(screen.getByTestId("tab-voices"));
+  await fireEventAsync.press(screen.getByTestId("tab-voices"), touch());
   picker.file = path.join(host.folder, "picked.voicecard");
   fs.copyFileSync(CARD, picker.file);
   await press("Import card");
   await press("Add to library");
   const { name } = JSON.parse(fs.readFileSync(CARD, "utf8"));
   await screen.findByRole("button", { name: `Actions for ${name}` }, PATIENCE);
-  await fireEventAsync.press(screen.getByTestId("tab-compose"));
+  await fireEventAsync.press(screen.getByTestId("tab-compose"), touch());
   await press(/^Voice: /);
-  await fireEventAsync.press(screen.getByRole("radio", { name: new RegExp(`^${name},`) }));
+  await fireEventAsync.press(screen.getByRole("radio", { name: new RegExp(`^${name},`) }), touch());
   await press("Generate");
   await waitFor(() => expect(audio.heard).toHaveLength(2), PATIENCE);
   const [builtin, clone] = audio.heard.map((file) => fs.readFileSync(file));
