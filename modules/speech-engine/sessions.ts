@@ -54,6 +54,8 @@ export class Sessions {
       intraOpNumThreads: program.light ? 1 : this.host.threads,
       // Shapes differ from run to run, so a planned layout would only hold memory.
       enableMemPattern: false,
+      // Each program has its own threads, which would go on spinning into the next program's run.
+      extra: { session: { force_spinning_stop: "1" } },
     });
     this.loaded.set(program, { runtime, session });
     this.loadingMs += performance.now() - start;
