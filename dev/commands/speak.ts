@@ -8,7 +8,7 @@ import { UserError } from "@shared/errors";
 import { createM4aEncoder } from "@shared/media/m4a";
 import { realTimeFactor } from "@shared/speech/rtf";
 import { MAX_SEED, parseSeed, SEED_RANGE_MESSAGE } from "@shared/speech/seed";
-import { SAMPLE_RATE } from "@shared/speech/synth";
+import { SAMPLE_RATE, samplesToMs } from "@shared/speech/synth";
 import { planChunks } from "@shared/text/chunking";
 
 import { wasmAacEncoder } from "../aac-encoder";
@@ -42,7 +42,7 @@ runCommand(async () => {
   const { samples, synthMs } = await engine.synthesize(chunks, source, seed, () => undefined);
   await engine.release();
   await writeFile(out, await createM4aEncoder(wasmAacEncoder).encodeM4a(samples, SAMPLE_RATE));
-  const durationMs = Math.round((samples.length * 1000) / SAMPLE_RATE);
+  const durationMs = samplesToMs(samples.length);
   const rtf = Number(realTimeFactor(synthMs, durationMs).toFixed(4));
   return { durationMs, synthMs, rtf, peakRssMb: peakRssMb(), seed };
 });

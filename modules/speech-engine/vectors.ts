@@ -19,6 +19,13 @@ export function weightedMean(vectors: Float32Array[], weights: ArrayLike<number>
   return mean;
 }
 
+export function evenMean(vectors: Float32Array[]): Float32Array {
+  return weightedMean(
+    vectors,
+    vectors.map(() => 1),
+  );
+}
+
 /** A flat matrix's rows, as views. */
 export function rowsOf(matrix: Float32Array, width: number): Float32Array[] {
   return Array.from({ length: matrix.length / width }, (_, i) =>

@@ -13,7 +13,7 @@ import { measurePeaks } from "./peaks";
 import { realTimeFactor } from "./rtf";
 import { isSeed, SEED_RANGE_MESSAGE } from "./seed";
 import type { SpeechJob, SpeechRequest, SpeechService } from "./speech";
-import { SAMPLE_RATE, type TextChunk } from "./synth";
+import { SAMPLE_RATE, samplesToMs, type TextChunk } from "./synth";
 
 interface Services {
   queue: JobQueue;
@@ -42,7 +42,7 @@ export function createSpeechService(
     const speech = await platform.synth.synthesize(chunks, voice, request.seed, onProgress);
     throwIfAborted(signal);
 
-    const durationMs = Math.round((speech.samples.length * 1000) / SAMPLE_RATE);
+    const durationMs = samplesToMs(speech.samples.length);
     const synthMs = Math.round(speech.synthMs);
     const peaks = await measurePeaks(speech.samples);
     const audio = await platform.audioEncoder.encodeM4a(speech.samples, SAMPLE_RATE);

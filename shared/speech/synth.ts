@@ -3,6 +3,11 @@ import type { BuiltinKey } from "../voices/builtin-voices";
 /** Samples a second in everything that a `Synth` makes. */
 export const SAMPLE_RATE = 24_000;
 
+/** How long that many samples last, in whole milliseconds. */
+export function samplesToMs(count: number): number {
+  return Math.round((count * 1000) / SAMPLE_RATE);
+}
+
 export type VoiceSource =
   { kind: "builtin"; key: BuiltinKey } | { kind: "fingerprint"; fingerprint: Uint8Array };
 

@@ -8,7 +8,7 @@ import { OFFSETS_START, TIMBRE_SIZE } from "../network/timbre";
 import { DECIBELS_PER_LOG, melPower, toDecibels } from "../signal/mel";
 import { powerOf, spectrumOf } from "../signal/spectrum";
 import { decode, DECODE_INPUTS } from "../speaking/programs";
-import { clamp, sum, weightedMean } from "../vectors";
+import { clamp, evenMean, sum } from "../vectors";
 import { STYLE_SIZE } from "../voices/voice";
 import { PACKED_VOICES, type VoicePack } from "../voices/voice-pack";
 import type { Speaker } from "./speaker";
@@ -107,10 +107,9 @@ export class Fit {
 
 function learningRates(pack: VoicePack): Float32Array {
   const timbres = PACKED_VOICES.map((key) => pack.style(key, START_TOKENS).timbre);
-  const evenly = timbres.map(() => 1);
-  const mean = weightedMean(timbres, evenly);
+  const mean = evenMean(timbres);
   const squares = timbres.map((timbre) => timbre.map((x, i) => (x - mean[i]) ** 2));
-  const spread = weightedMean(squares, evenly).map(Math.sqrt);
+  const spread = evenMean(squares).map(Math.sqrt);
   return new Float32Array(TIMBRE_SIZE).map((_, i) =>
     i < OFFSETS_START ? STYLE_RATE * spread[i % STYLE_SIZE] : OFFSET_RATE,
   );

@@ -1,5 +1,5 @@
 import { uniformTimbre } from "../network/timbre";
-import { sum, weightedMean } from "../vectors";
+import { evenMean, sum } from "../vectors";
 import type { Untoned } from "../voices/cloned-voice";
 import type { SoundAtlas } from "../voices/sound-atlas";
 import { PACKED_VOICES, type VoicePack } from "../voices/voice-pack";
@@ -39,11 +39,6 @@ export function startingVoice(pack: VoicePack, atlas: SoundAtlas, speaker: Speak
     pitchRange: Float32Array.of(1),
     speed: Float32Array.of(1),
     prosody: Float32Array.from(PACKED_VOICES, (key) => Number(prosodies.includes(key)) / PROSODIES),
-    timbre: uniformTimbre(
-      weightedMean(
-        timbres,
-        timbres.map(() => 1),
-      ),
-    ),
+    timbre: uniformTimbre(evenMean(timbres)),
   };
 }

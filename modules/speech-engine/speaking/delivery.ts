@@ -1,4 +1,5 @@
 import type { Random } from "../random";
+import { sum } from "../vectors";
 import { STYLE_SIZE } from "../voices/voice";
 import { ENGLISH_VOICES, type VoicePack } from "../voices/voice-pack";
 
@@ -16,7 +17,7 @@ export function drawDelivery(pack: VoicePack, random: Random): Float32Array {
   const draws = random.gaussians(ENGLISH_VOICES.length);
   // With weights that sum to zero, a mix of the voices is a mix of their deviations. With a fixed
   // length, no seed strays further than another.
-  const mean = draws.reduce((sum, draw) => sum + draw) / draws.length;
+  const mean = sum(draws) / draws.length;
   const weights = draws.map((draw) => draw - mean);
   const scale = STRAY / Math.hypot(...weights);
 

@@ -1,5 +1,6 @@
 import {
   SAMPLE_RATE,
+  samplesToMs,
   type ChunkBreak,
   type ChunkTiming,
   type ProgressListener,
@@ -45,7 +46,7 @@ export async function speak(
 
   onProgress(0, chunks.length);
   for (const chunk of chunks) {
-    const startMs = toMs(end) + pauseMs;
+    const startMs = samplesToMs(end) + pauseMs;
     for (const tokens of (await reader.read(chunk.text, voice.accent)).pieces) {
       const samples = await utter(run, tokens, take);
       const at = end + toSamples(pauseMs);
@@ -54,17 +55,13 @@ export async function speak(
       pauseMs = PAUSES.word;
     }
     pauseMs = PAUSES[chunk.breakAfter];
-    timings.push({ startMs, endMs: Math.max(startMs, toMs(end)) });
+    timings.push({ startMs, endMs: Math.max(startMs, samplesToMs(end)) });
     onProgress(timings.length, chunks.length);
   }
 
   const joined = new Float32Array(end + toSamples(TAIL_MS));
   for (const { at, samples } of placed) joined.set(samples, at);
   return { samples: joined, timings };
-}
-
-function toMs(samples: number): number {
-  return Math.round((samples * 1000) / SAMPLE_RATE);
 }
 
 function toSamples(ms: number): number {
