@@ -15,7 +15,7 @@ export class Sessions {
   /** Time spent loading so far, which is no part of a job's measured time. */
   loadingMs = 0;
   private readonly loaded = new Map<Program, OpenProgram>();
-  /** Kept through a release: they are small, and building one holds the thread. */
+  /** Kept through a release: they are small, and building one takes time. */
   private readonly graphs = new Map<Program, Uint8Array>();
   private readonly inTurn = createMutex();
 
@@ -48,10 +48,12 @@ export class Sessions {
   private async load(program: Program): Promise<OpenProgram> {
     const start = performance.now();
     const runtime = await this.host.loadRuntime();
-    const graph = this.graphs.get(program) ?? encodeProgram(program);
+    const graph = this.graphs.get(program) ?? (await encodeProgram(program));
     this.graphs.set(program, graph);
     const session = await runtime.openSession(program.name, graph, {
       intraOpNumThreads: program.light ? 1 : this.host.threads,
+      // The optimiser finds nothing in the decoder, and looking nearly doubles the time to load it.
+      graphOptimizationLevel: program.heavy ? "disabled" : "all",
       // Shapes differ from run to run, so a planned layout would only hold memory.
       enableMemPattern: false,
       // Each program has its own threads, which would go on spinning into the next program's run.

@@ -21,7 +21,7 @@ function direct(x, weight, taps, dilation) {
       const source = time + (tap - (taps - 1) / 2) * dilation;
       if (source < 0 || source >= length) continue;
       for (let c = 0; c < IN; c++)
-        sum += (x[source * IN + c] + 1) * weight[(tap * IN + c) * OUT + out];
+        sum += (x[source * IN + c] + 1) * weight[(out * IN + c) * taps + tap];
     }
     return sum;
   });
@@ -38,7 +38,7 @@ describe.each([3, 7, 11])("%i taps", (taps) => {
         const rows = x.reshape([-1, IN]).gather(tiling.nearest(tiling.stepOfRow()));
         const result = convolution(
           { rows, channels: IN, tiling },
-          { weight: weight.reshape([taps, IN, OUT]), taps, dilation, channelsOut: OUT },
+          { weight: weight.reshape([OUT, IN * taps]), taps, dilation, channelsOut: OUT },
           // Not zero at zero, so that padding before the activation would show.
           { activation: (values) => values.add(1) },
         );

@@ -59,7 +59,7 @@ const LAYERS = {
     0.01,
     (x) => {
       const filter = {
-        weight: fixed(x.graph, 7 * 16, [7, 4, 4]),
+        weight: fixed(x.graph, 7 * 16, [4, 4 * 7]),
         taps: 7,
         dilation: 3,
         channelsOut: 4,
@@ -71,10 +71,10 @@ const LAYERS = {
   "a Snake block": [
     128 + 128 * 50,
     0.03,
-    (x) => {
+    async (x) => {
       const module = new Module(x.graph, "decoder.generator.resblocks.3");
       const input = tiled(x.slice(0, 128, 128 + 128 * 50), 128, 50);
-      return inTimeOrder(snakeResBlock(module, input, styling(x.slice(0, 0, 128))));
+      return inTimeOrder(await snakeResBlock(module, input, styling(x.slice(0, 0, 128))));
     },
   ],
   "an AdaIN block that doubles": [
@@ -104,9 +104,9 @@ describe("gradients match finite differences", () => {
       name: "layer",
       inputs: { x: "float32" },
       outputs: { losses: "float32", gradient: "float32" },
-      build({ x }) {
-        const losses = layer(x).square();
-        return { losses, gradient: gradientOf(losses, x) };
+      async build({ x }) {
+        const losses = (await layer(x)).square();
+        return { losses, gradient: await gradientOf(losses, x) };
       },
     });
     const random = createRandom(1);
@@ -118,11 +118,12 @@ describe("gradients match finite differences", () => {
   test("through the whole decoder, for every part of a timbre", async () => {
     const program = defineProgram({
       name: "decoder",
+      heavy: true,
       inputs: DECODE_INPUTS,
       outputs: { losses: "float32", gradient: "float32" },
-      build(inputs) {
-        const losses = decode(inputs).square();
-        return { losses, gradient: gradientOf(losses, inputs.timbre) };
+      async build(inputs) {
+        const losses = (await decode(inputs)).square();
+        return { losses, gradient: await gradientOf(losses, inputs.timbre) };
       },
     });
     const { readAsset } = testHost();

@@ -25,6 +25,7 @@ const PITCH = "/encoder/Reshape_output_0";
 // implementations share. So the decoder is given the publisher's source, and ours is compared apart.
 const HELD = defineProgram({
   name: "held-source",
+  heavy: true,
   inputs: {
     features: "float32",
     alignment: "int32",
@@ -34,9 +35,9 @@ const HELD = defineProgram({
     source: "float32",
   },
   outputs: { samples: "float32", magnitudes: "float32" },
-  build({ features, alignment, pitch, energy, timbre, source }, graph) {
+  async build({ features, alignment, pitch, energy, timbre, source }, graph) {
     const module = new Module(graph, "decoder");
-    const samples = decoder(module, {
+    const samples = await decoder(module, {
       features: features.reshape([-1, 512]).gather(alignment),
       pitch,
       energy,

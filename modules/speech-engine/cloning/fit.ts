@@ -37,6 +37,7 @@ const LEAST_FLOOR = 0.01;
 
 const FIT = defineProgram({
   name: "fit",
+  heavy: true,
   inputs: {
     ...DECODE_INPUTS,
     target: "float32",
@@ -46,15 +47,15 @@ const FIT = defineProgram({
     heard: "float32",
   },
   outputs: { gradient: "float32", bias: "float32" },
-  build({ target, shares, colour, floor, heard, ...feed }) {
-    const own = melPower(powerOf(spectrumOf(decode(feed))));
+  async build({ target, shares, colour, floor, heard, ...feed }) {
+    const own = melPower(powerOf(spectrumOf(await decode(feed))));
     const coloured = own.mul(colour.div(DECIBELS_PER_LOG).apply("Exp"));
     const wanted = toDecibels(target.reshape([-1, TONE_BANDS]).add(floor));
     const error = toDecibels(coloured.add(floor))
       .sub(wanted)
       .mul(heard)
       .mul(shares.reshape([-1, 1]));
-    return { gradient: gradientOf(error.apply("Abs"), feed.timbre), bias: error.sum(0) };
+    return { gradient: await gradientOf(error.apply("Abs"), feed.timbre), bias: error.sum(0) };
   },
 });
 

@@ -94,7 +94,8 @@ function derivationOf(y: Value): Derivation {
 }
 
 /** The gradient of the sum of `loss` with respect to `parameter`. */
-export function gradientOf(loss: Value, parameter: Value): Value {
+export async function gradientOf(loss: Value, parameter: Value): Promise<Value> {
+  await loss.graph.pause();
   // Only values that depend on the parameter are listed, each after those it is made from.
   const path: [Value, Derivation][] = [];
   const depends = new Map([[parameter, true]]);
@@ -110,6 +111,7 @@ export function gradientOf(loss: Value, parameter: Value): Value {
 
   const gradients = new Map([[loss, zerosLike(loss).add(1)]]);
   for (const [value, derivation] of path.reverse()) {
+    await loss.graph.pause();
     for (const [input, backward] of derivation) {
       const part = backward(gradients.get(value)!);
       gradients.set(input, gradients.get(input)?.add(part) ?? part);

@@ -1,5 +1,7 @@
 import { PbfWriter } from "pbf";
 
+import type { Pause } from "../pause";
+
 /** The few ONNX messages that our graphs need. Field numbers are those of onnx.proto. */
 
 export const ELEMENT_TYPES = { float32: 1, int32: 6, int64: 7, bool: 9 } as const;
@@ -41,26 +43,48 @@ export interface GraphProto {
 const IR_VERSION = 9;
 const OPSET = 20;
 
-export function encodeModel(graph: GraphProto): Uint8Array {
+/** Operators that ONNX Runtime adds to the standard, in a domain of its own. */
+const RUNTIME_DOMAIN = "com.microsoft";
+const RUNTIME_OPERATORS = ["FusedMatMul"];
+
+const NODES_AT_ONCE = 200;
+
+export async function encodeModel(graph: GraphProto, pause: Pause): Promise<Uint8Array> {
   const out = new PbfWriter();
   out.writeVarintField(1, IR_VERSION);
-  out.writeMessage(7, writeGraph, graph);
-  out.writeMessage(8, (version) => out.writeVarintField(2, version), OPSET);
+  // A reader merges the parts of a message that is written more than once.
+  for (let at = 0; at < graph.nodes.length; at += NODES_AT_ONCE) {
+    await pause();
+    out.writeMessage(7, writeNodes, graph.nodes.slice(at, at + NODES_AT_ONCE));
+  }
+  out.writeMessage(7, writeGraph, { ...graph, nodes: [] });
+  out.writeMessage(8, writeOperatorSet, ["", OPSET]);
+  out.writeMessage(8, writeOperatorSet, [RUNTIME_DOMAIN, 1]);
   return out.finish().slice();
 }
 
+function writeOperatorSet([domain, version]: [string, number], out: PbfWriter): void {
+  out.writeStringField(1, domain);
+  out.writeVarintField(2, version);
+}
+
 function writeGraph(graph: GraphProto, out: PbfWriter): void {
-  for (const node of graph.nodes) out.writeMessage(1, writeNode, node);
+  writeNodes(graph.nodes, out);
   out.writeStringField(2, "hushwren");
   for (const tensor of graph.tensors) out.writeMessage(5, writeTensor, tensor);
   for (const port of graph.inputs) out.writeMessage(11, writePort, port);
   for (const port of graph.outputs) out.writeMessage(12, writePort, port);
 }
 
+function writeNodes(nodes: NodeProto[], out: PbfWriter): void {
+  for (const node of nodes) out.writeMessage(1, writeNode, node);
+}
+
 function writeNode(node: NodeProto, out: PbfWriter): void {
   for (const input of node.inputs) out.writeStringField(1, input);
   for (const output of node.outputs) out.writeStringField(2, output);
   out.writeStringField(4, node.op);
+  if (RUNTIME_OPERATORS.includes(node.op)) out.writeStringField(7, RUNTIME_DOMAIN);
   for (const entry of Object.entries(node.attributes)) out.writeMessage(5, writeAttribute, entry);
 }
 

@@ -17,9 +17,11 @@ export interface Program<In extends Ports = Ports, Out extends Ports = Ports> {
   name: string;
   /** Too little work to share among threads. */
   light?: boolean;
+  /** It holds the decoder, and so thousands of nodes. */
+  heavy?: boolean;
   inputs: In;
   outputs: Out;
-  build(inputs: PortValues<In>, graph: Graph): PortValues<Out>;
+  build(inputs: PortValues<In>, graph: Graph): PortValues<Out> | Promise<PortValues<Out>>;
 }
 
 export type RunProgram = <In extends Ports, Out extends Ports>(
@@ -33,12 +35,12 @@ export function defineProgram<const In extends Ports, const Out extends Ports>(
   return program;
 }
 
-export function encodeProgram(program: Program): Uint8Array {
+export async function encodeProgram(program: Program): Promise<Uint8Array> {
   const graph = new Graph();
   const inputs = Object.fromEntries(
     Object.entries(program.inputs).map(([name, type]) => [name, graph.input(name, type, [null])]),
   );
-  for (const [name, value] of Object.entries(program.build(inputs, graph))) {
+  for (const [name, value] of Object.entries(await program.build(inputs, graph))) {
     graph.output(name, value.reshape([-1]), [null]);
   }
   return graph.encode();

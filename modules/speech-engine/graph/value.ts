@@ -29,11 +29,11 @@ export class Value {
 
   /**
    * The same numbers, but not before `awaited` has been computed. Left alone, the runtime does all
-   * work on constants when it loads, and keeps every result.
+   * work on constants first, and holds every result until it is read.
    */
   after(awaited: Value): Value {
-    const first = awaited.reshape([-1]).slice(0, 0, 1);
-    return this.apply("Reshape", [this.shape().add(first.less(first).cast("int64"))]);
+    const nothing = awaited.apply("Shape", [], { end: 0 }, "int64");
+    return this.apply("Reshape", [this.shape().concat(0, nothing)]);
   }
 
   /** Any ONNX operator, with this value as its first input. */

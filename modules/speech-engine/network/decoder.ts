@@ -20,7 +20,8 @@ export interface DecoderInputs {
 }
 
 /** The reference's Decoder. The result is [2 * frames, 300] samples. */
-export function decoder(module: Module, inputs: DecoderInputs): Value {
+export async function decoder(module: Module, inputs: DecoderInputs): Promise<Value> {
+  await module.graph.pause();
   const { timbre, weights } = inputs;
   const features = toChannelsFirst(inputs.features, FEATURES);
   const pitch = conv1d(module.at("F0_conv"), inputs.pitch.reshape([1, 1, -1]), 2);

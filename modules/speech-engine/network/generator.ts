@@ -21,14 +21,19 @@ interface StageSum {
  * the harmonic source's spectrum, [60 * steps + 1, 22], and the result is [steps, 300] samples.
  * `weights`, [steps], are those of `sharesOf`.
  */
-export function generator(
+export async function generator(
   module: Module,
   x: Value,
   source: Value,
   style: Styling,
   weights: Value,
-): Value {
-  const stage = (i: number, input: Value, excitation: Value, tiling: Tiling): StageSum => {
+): Promise<Value> {
+  const stage = async (
+    i: number,
+    input: Value,
+    excitation: Value,
+    tiling: Tiling,
+  ): Promise<StageSum> => {
     const [, channels, taps] = module.shape(`ups.${i}.weight`);
     const signalOf = (rows: Value): Signal => ({ rows, channels, tiling });
     const steps = tiling.nearest(tiling.stepOfRow());
@@ -43,33 +48,39 @@ export function generator(
     const raised = upsample(module.at(`ups.${i}`), input.leakyRelu(0.1));
     const mixed = raised
       .gather(upSteps.add(taps / 4))
-      .add(snakeResBlock(noiseRes, noise, style).rows);
+      .add((await snakeResBlock(noiseRes, noise, style)).rows);
     const start = measure(signalOf(mixed));
 
     const blocks = [0, 1, 2].map((j) => module.at(`resblocks.${BLOCKS_IN_STAGE * i + j}`));
-    const rows = sumOf(blocks.map((block) => snakeResBlock(block, start, style).rows));
+    const results = [];
+    for (const block of blocks) results.push((await snakeResBlock(block, start, style)).rows);
     const bias = sumOf([
       module.get(`ups.${i}.bias`),
       noiseConv.get("bias"),
       snakeResBlockBias(noiseRes),
       sumOf(blocks.map(snakeResBlockBias)).div(BLOCKS_IN_STAGE),
     ]);
-    return { signal: signalOf(rows), bias };
+    return { signal: signalOf(sumOf(results)), bias };
   };
 
   const coarse = new Tiling({ weights: repeatEach(weights, 10), blockLimit: 2880 }, 1);
-  const first = stage(0, x, windows(source.pad(0, 3, 3), 12, 6), coarse);
+  const first = await stage(0, x, windows(source.pad(0, 3, 3), 12, 6), coarse);
   const middle = inTimeOrder(first.signal).div(BLOCKS_IN_STAGE).add(first.bias);
 
   const fineWeights = repeatEach(weights, 60).pad(0, 1, 0, "edge");
-  const last = stage(1, middle, source, new Tiling({ weights: fineWeights, blockLimit: 2880 }, 1));
+  const last = await stage(
+    1,
+    middle,
+    source,
+    new Tiling({ weights: fineWeights, blockLimit: 2880 }, 1),
+  );
 
   const post = module.at("conv_post");
   const spectrum = inTimeOrder(
     convolution(
       last.signal,
       {
-        weight: post.get("weight").transpose(2, 1, 0),
+        weight: post.get("weight", [SPECTRUM, 7 * last.signal.channels]),
         taps: 7,
         dilation: 1,
         channelsOut: SPECTRUM,
@@ -87,17 +98,25 @@ export function generator(
  * neighbouring rows gives a stride of rows. The result starts half a stride early, and lacks the bias.
  */
 function upsample(module: Module, x: Value): Value {
-  const [channelsIn, channels, taps] = module.shape("weight");
+  const [channelsIn, channels] = module.shape("weight");
+  // Two transpositions that the runtime does fast, in place of one that it does slowly.
   const weight = module
-    .get("weight", [channelsIn, channels, 2, taps / 2])
-    .gather(module.graph.constant("int64", [1, 0]), 2)
-    .transpose(2, 0, 3, 1)
+    .get("weight")
+    .after(x)
+    .transpose(0, 2, 1)
+    .reshape([channelsIn, 2, -1])
+    .transpose(1, 0, 2)
     .reshape([2 * channelsIn, -1]);
-  return windows(x.pad(0, 1, 1), 2)
+  const earlier = x.graph.range(0, x.size(0).add(1)).reshape([-1, 1]);
+  return x
+    .pad(0, 1, 1)
+    .gather(earlier.add(x.graph.constant("int64", [1, 0])))
+    .apply("Flatten")
     .matMul(weight)
     .reshape([-1, channels]);
 }
 
+/** From the last, as the runtime works them out, so that it holds no more than two at once. */
 function sumOf(values: Value[]): Value {
-  return values.reduce((sum, value) => sum.add(value));
+  return values.reduceRight((sum, value) => sum.add(value));
 }

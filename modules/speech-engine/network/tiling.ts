@@ -35,14 +35,14 @@ export class Tiling {
     this.rows = this.length.graph.range(0, this.blocks.mul(this.blockLength));
   }
 
-  /** The step that each row holds: [blocks, blockLength]. Spare rows lie past the end. */
+  /** The step that each row holds: [rows]. Spare rows lie past the end. */
   stepOfRow(): Value {
-    return this.swap([this.blocks, this.groups, TILE, this.dilation]).reshape([this.blocks, -1]);
+    return this.swap([this.blocks, this.groups, TILE, this.dilation]);
   }
 
   /** The row that holds each of `steps`, counted through all blocks. */
   rowOf(steps: Value): Value {
-    return this.swap([this.blocks, TILE, this.groups, this.dilation]).reshape([-1]).gather(steps);
+    return this.swap([this.blocks, TILE, this.groups, this.dilation]).gather(steps);
   }
 
   /** The step nearest to each of `steps` that the signal has. */
@@ -57,21 +57,20 @@ export class Tiling {
     return groupStarts.add(graph.range(0, this.dilation)).reshape([-1]);
   }
 
-  /** Each row's share in the moments, which is 0 for a spare row: [blocks, 1, blockLength]. */
+  /** Each row's share in the moments, which is 0 for a spare row: [rows]. */
   shares(): Value {
     return sharesOf(this.timeline.weights)
       .pad(0, 0, this.rows.size(0).sub(this.length))
-      .gather(this.stepOfRow())
-      .reshape([this.blocks, 1, -1]);
+      .gather(this.stepOfRow());
   }
 
   private swap(shape: (Value | number)[]): Value {
-    return this.rows.reshape(shape).transpose(0, 2, 1, 3);
+    return this.rows.reshape(shape).transpose(0, 2, 1, 3).reshape([-1]);
   }
 }
 
 export interface Signal {
-  /** [blocks, blockLength, channels], in the order of `tiling`. */
+  /** [rows, channels], in the order of `tiling`. */
   rows: Value;
   channels: number;
   tiling: Tiling;
@@ -82,8 +81,8 @@ export interface MeasuredSignal extends Signal {
 }
 
 /** The signal at `steps`, in their order and shape. Past either end it repeats that end. */
-export function readSteps({ rows, channels, tiling }: Signal, steps: Value): Value {
-  return rows.reshape([-1, channels]).gather(tiling.rowOf(tiling.nearest(steps)));
+export function readSteps({ rows, tiling }: Signal, steps: Value): Value {
+  return rows.gather(tiling.rowOf(tiling.nearest(steps)));
 }
 
 /** As [time, channels]. */
@@ -93,7 +92,7 @@ export function inTimeOrder(signal: Signal): Value {
 
 export function measure(signal: Signal): MeasuredSignal {
   const shares = signal.tiling.shares().reshape([1, -1]);
-  const rows = signal.rows.reshape([-1, signal.channels]);
+  const { rows } = signal;
   return withMoments(signal, {
     mean: shares.matMul(rows),
     meanSquare: shares.matMul(rows.square()),
@@ -103,7 +102,7 @@ export function measure(signal: Signal): MeasuredSignal {
 /** Joins a signal to its moments, however they were summed, and gives them their backward pass. */
 export function withMoments(signal: Signal, moments: Moments): MeasuredSignal {
   const { rows, tiling } = signal;
-  const spread = (gradient: Value): Value => tiling.shares().transpose(0, 2, 1).mul(gradient);
+  const spread = (gradient: Value): Value => tiling.shares().reshape([-1, 1]).mul(gradient);
   moments.mean.derivedBy(() => [[rows, spread]]);
   moments.meanSquare.derivedBy(() => [[rows, (gradient) => spread(gradient.mul(2)).mul(rows)]]);
   return { ...signal, moments };

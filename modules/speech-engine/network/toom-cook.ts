@@ -1,15 +1,20 @@
+import type { Graph } from "../graph/graph";
+import type { Value } from "../graph/value";
+
 /** Outputs in one tile. With more, the transforms cost what the smaller products save. */
 export const TILE = 12;
 
 /**
- * Three matrices that convolve one tile with few multiplications:
+ * The matrices that convolve one tile with few multiplications:
  * `output * ((filter * taps) .* (input * samples))`.
  */
-export interface ToomCook {
+interface ToomCook {
   /** [products, TILE + taps - 1] */
   input: number[][];
   /** [products, taps] */
   filter: number[][];
+  /** `filter`, for taps that are to count from the last. */
+  reversedFilter: number[][];
   /** [TILE, products] */
   output: number[][];
 }
@@ -27,7 +32,15 @@ const POINTS: Record<number, { real: number[]; mirrored: number[]; angles: numbe
 
 const known = new Map<number, ToomCook>();
 
-export function toomCook(taps: number): ToomCook {
+export function toomCookMatrix(graph: Graph, taps: number, name: keyof ToomCook): Value {
+  return graph.matrix(toomCook(taps)[name], `Toom-Cook ${name} ${taps}`);
+}
+
+export function productsFor(taps: number): number {
+  return toomCook(taps).filter.length;
+}
+
+function toomCook(taps: number): ToomCook {
   const matrices = known.get(taps) ?? derive(taps);
   known.set(taps, matrices);
   return matrices;
@@ -43,7 +56,12 @@ function derive(taps: number): ToomCook {
       row.reduce((sum, x, i) => sum + x * (filter[p][l - i] ?? 0), 0),
     ),
   );
-  return { input: solve(gram, target), filter, output: sequence(TILE, (i) => a.map((r) => r[i])) };
+  return {
+    input: solve(gram, target),
+    filter,
+    reversedFilter: filter.map((row) => [...row].reverse()),
+    output: sequence(TILE, (i) => a.map((r) => r[i])),
+  };
 }
 
 /** For each product, the unit row that evaluates a polynomial of `length` coefficients. */

@@ -39,7 +39,7 @@ export const DECODE_INPUTS = {
 } as const;
 
 /** The samples of a plan: [steps, 300]. */
-export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Value {
+export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Promise<Value> {
   const { features, alignment, pitch, energy, weights, timbre, breath } = inputs;
   const module = new Module(pitch.graph, "decoder");
   return decoder(module, {
@@ -54,7 +54,8 @@ export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Value {
 
 export const DECODE = defineProgram({
   name: "decode",
+  heavy: true,
   inputs: DECODE_INPUTS,
   outputs: { samples: "float32" },
-  build: (inputs) => ({ samples: decode(inputs) }),
+  build: async (inputs) => ({ samples: await decode(inputs) }),
 });

@@ -1,0 +1,16 @@
+import { yieldThread } from "@shared/waiting";
+
+/** A phone runs our code on the thread that handles touches, which must not be held for 50 ms. */
+const STRETCH_MS = 10;
+
+/** Awaited between the steps of long work, it lets touches and drawing through now and then. */
+export type Pause = () => Promise<void>;
+
+export function createPause(): Pause {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since < STRETCH_MS) return;
+    await yieldThread();
+    since = performance.now();
+  };
+}
