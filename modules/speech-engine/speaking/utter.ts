@@ -3,8 +3,9 @@ import type { Random } from "../random";
 import type { Voice } from "../voices/voice";
 import { drawBreath } from "./breath";
 import { level } from "./level";
+import { decodePhrases } from "./phrases";
 import { transposeTo } from "./pitch";
-import { DECODE, PLAN, type DECODE_INPUTS } from "./programs";
+import { PLAN, type DECODE_INPUTS } from "./programs";
 import { restorePauses, thinSilence, type Thinning } from "./silence";
 import { applyTone } from "./tone";
 
@@ -48,7 +49,7 @@ export async function planUtterance(
 /** One pass through the model, to finished samples that start and end at 0. */
 export async function utter(run: RunProgram, tokens: number[], take: Take): Promise<Float32Array> {
   const { feed, thinning } = await planUtterance(run, tokens, take);
-  const { samples } = await run(DECODE, feed);
+  const samples = await decodePhrases(run, feed, thinning.heard);
   const toned = take.voice.tone ? await applyTone(run, samples, take.voice.tone) : samples;
   return restorePauses(await level(run, toned, thinning.heard), thinning);
 }
