@@ -6,6 +6,7 @@ import { cloneVoice } from "./cloning/clone";
 import type { RunProgram } from "./graph/program";
 import type { EngineHost } from "./host";
 import { createReader } from "./reading";
+import { remembering } from "./reading/remember";
 import { Sessions } from "./sessions";
 import { speak } from "./speaking/speak";
 import { builtinVoice } from "./voices/builtin-voice";
@@ -17,7 +18,7 @@ import { readVoicePack, type VoicePack } from "./voices/voice-pack";
 /** Kokoro-82M behind the app's `Synth`. Nothing is loaded until the first job. */
 export function createEngine(host: EngineHost): Synth {
   const sessions = new Sessions(host);
-  const reader = createReader(host.readAsset);
+  const reader = remembering(createReader(host.readAsset));
   let pack: VoicePack | undefined;
   let atlas: SoundAtlas | undefined;
   let job = { cancelled: false };
