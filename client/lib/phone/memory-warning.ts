@@ -1,6 +1,7 @@
 import { AppState, Platform } from "react-native";
 
-import { addLowMemoryListener } from "@modules/native-media";
+import { addLowMemoryListener, checkNativeMemory } from "@modules/native-media";
+import { bestEffort } from "@shared/best-effort";
 import type { Unsubscribe } from "@shared/device/lifecycle";
 
 /** React Native passes the warning on for iOS only. */
@@ -10,4 +11,8 @@ export function onMemoryWarning(listener: () => void): Unsubscribe {
       ? AppState.addEventListener("memoryWarning", listener)
       : addLowMemoryListener(listener);
   return () => subscription.remove();
+}
+
+export function checkMemory(): void {
+  void bestEffort("ask whether memory is short", checkNativeMemory());
 }
