@@ -8,8 +8,25 @@ import { chooseAction, pickCard } from "./support/cards";
 import { expect, test, waitForTimer } from "./support/microphone";
 import { expectSavedAudio, openResult } from "./support/studio";
 
-/** Two taps on one spot, as far apart as a finger's. The second meets whatever is there by then. */
-const doubleTap = (target: Locator) => target.dblclick({ delay: 60 });
+/**
+ * Two taps on one spot. The second meets whatever is there by then, or waits for `meets`. The page's
+ * clock stands still between them, so that they are a double tap however busy the machine is.
+ */
+async function doubleTap(target: Locator, meets?: Locator) {
+  const page = target.page();
+  await target.click({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2, { delay: 60 });
+  await page.evaluate(() => {
+    const stoppedAt = performance.now();
+    performance.now = () => stoppedAt;
+  });
+  await tap();
+  if (meets) await expect(meets).toBeEnabled();
+  await tap();
+  await page.evaluate(() => Reflect.deleteProperty(performance, "now"));
+}
+
 const tapTwice = (app: App, name: string | RegExp) => doubleTap(app.button(name));
 
 function countExports({ page }: App) {
@@ -57,7 +74,7 @@ test("Make video opens one screen and makes one video", async ({ readyApp, page 
   await expect(readyApp.button("Share M4A")).toBeVisible();
 });
 
-test("Add voice, Record, Save and Save voice make one take and one voice", async ({
+test("Add voice, Continue, Record, Save and Save voice make one take and one voice", async ({
   readyApp,
   page,
   microphone,
@@ -66,7 +83,9 @@ test("Add voice, Record, Save and Save voice make one take and one voice", async
   await page.getByTestId("tab-voices").click();
   await tapTwice(readyApp, "Add voice");
   await page.getByTestId("consent").click();
-  await readyApp.button("Continue").click();
+  await doubleTap(readyApp.button("Continue"), readyApp.button("Record"));
+  await page.waitForTimeout(300);
+  await expect(readyApp.button("Record")).toBeEnabled();
   await tapTwice(readyApp, "Record");
   await expect(readyApp.button("Stop")).toBeVisible();
   await waitForTimer(readyApp, 6);

@@ -92,6 +92,8 @@ export async function openEnrollment(app: App) {
 export async function consent(app: App) {
   await app.page.getByTestId("consent").click();
   await app.button("Continue").click();
+  // Record takes the place of Continue, and a tap on it any sooner would be half of a double tap.
+  await app.page.waitForTimeout(300);
 }
 
 /** From any tab, as far as the live meter. */
