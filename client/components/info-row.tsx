@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/theme";
 
-import { AppText } from "./app-text";
 import type { IconName } from "./icon";
 import { IconDisc } from "./icon-disc";
+import { TitledText } from "./titled-text";
 
 interface InfoRowProps {
   icon: IconName;
@@ -19,17 +19,11 @@ export function InfoRow({ icon, title, detail, testID }: InfoRowProps): ReactEle
   return (
     <View accessible style={styles.row} testID={testID}>
       <IconDisc icon={icon} />
-      <View style={styles.words}>
-        <AppText variant="control">{title}</AppText>
-        <AppText variant="small" color="secondary">
-          {detail}
-        </AppText>
-      </View>
+      <TitledText title={title} detail={detail} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.md },
-  words: { flex: 1 },
 });

@@ -1,18 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-  type ModalProps,
-} from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ModalProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import { InOverlayContext } from "@/hooks/use-double-tap-guard";
+
+import { AppModal } from "./app-modal";
 
 interface OverlayProps extends Pick<ModalProps, "visible" | "onDismiss"> {
   /** What a screen reader calls it. */
@@ -34,13 +28,10 @@ export function Overlay(props: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const margins = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
   return (
-    <Modal
+    <AppModal
       {...modal}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? "none" : "fade"}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      animationType="fade"
       onRequestClose={onClose}
       aria-label={label}
     >
@@ -60,7 +51,7 @@ export function Overlay(props: OverlayProps): ReactElement {
           <InOverlayContext value>{children}</InOverlayContext>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

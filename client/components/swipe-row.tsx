@@ -117,7 +117,6 @@ function Tile({ title, icon, tone = "accent", onPress }: RowAction): ReactElemen
 
 const styles = StyleSheet.create({
   row: { borderRadius: radius.card },
-  inert: { pointerEvents: "none" },
   tiles: { flexDirection: "row", gap: space.xs, maxWidth: "90%" },
   before: { paddingRight: space.xs },
   after: { paddingLeft: space.xs },

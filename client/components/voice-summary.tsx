@@ -5,7 +5,7 @@ import { space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import type { Voice } from "@shared/voices/voice";
 
-import { AppText } from "./app-text";
+import { TitledText } from "./titled-text";
 import { VoiceAvatar } from "./voice-avatar";
 
 /** In a narrower window, at normal text size, the words need the avatar's room. */
@@ -32,19 +32,11 @@ export function VoiceSummary(props: VoiceSummaryProps): ReactElement {
   return (
     <View style={styles.summary}>
       {roomy && !wordsOnly && <VoiceAvatar voiceId={voiceId} name={name} />}
-      <View style={styles.words}>
-        <AppText variant="subheading" testID={testID}>
-          {name}
-        </AppText>
-        <AppText variant="small" color="secondary">
-          {detail}
-        </AppText>
-      </View>
+      <TitledText title={name} detail={detail} large testID={testID} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
-  words: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useColorScheme, useWindowDimensions } from "react-native";
 
 import { palettes, type Palette, type Scheme } from "@/constants/theme";
 
-export interface Theme {
+interface Theme {
   scheme: Scheme;
   colors: Palette;
   /** The app's own zoom, 0.85 to 1.5. The system applies Dynamic Type on top of it. */

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { describeError } from "@shared/errors";
 
@@ -8,6 +8,11 @@ interface Attempt {
   busy: boolean;
   /** `failure` leads the message of an unexpected error: "The audio could not be shared". */
   attempt(failure: string, action: () => unknown): void;
+  /**
+   * Does nothing while an attempt with the same `failure` runs, so that a second tap asks for no
+   * second picker or share sheet.
+   */
+  attemptOnce(failure: string, action: () => unknown): void;
   clearError(): void;
 }
 
@@ -15,6 +20,7 @@ interface Attempt {
 export function useAttempt(): Attempt {
   const [error, setError] = useState<string | null>(null);
   const [running, setRunning] = useState(0);
+  const underWay = useRef(new Set<string>());
 
   async function run(failure: string, action: () => unknown): Promise<void> {
     setError(null);
@@ -32,6 +38,11 @@ export function useAttempt(): Attempt {
     error,
     busy: running > 0,
     attempt: (failure, action) => void run(failure, action),
+    attemptOnce(failure, action) {
+      if (underWay.current.has(failure)) return;
+      underWay.current.add(failure);
+      void run(failure, action).then(() => underWay.current.delete(failure));
+    },
     clearError: () => setError(null),
   };
 }

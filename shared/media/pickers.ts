@@ -1,3 +1,5 @@
+export const UNREADABLE_PICTURE = "This picture could not be opened. Choose another.";
+
 export interface PickedFile {
   /** In bytes, known without reading. */
   size: number;

@@ -24,7 +24,7 @@ export function noiseFloorDb(frames: readonly Frame[]): number {
   return levels.sort((a, b) => a - b)[Math.floor(levels.length * FLOOR_SHARE)];
 }
 
-export interface FoundSpeech {
+interface FoundSpeech {
   /** The frames of the words, without the pauses and any knocks in them. */
   frames: Frame[];
   /** How many frames have a voice's pitch. */

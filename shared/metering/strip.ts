@@ -4,7 +4,7 @@ import { meanLevelDb, type Frame } from "./frames";
 /** 300 ms, so that a full take has 100 columns. */
 export const COLUMN_FRAMES = 6;
 
-export interface Column {
+interface Column {
   band: Band;
   /** From 0 to 1, on the meter's scale. */
   height: number;

@@ -5,3 +5,8 @@ export const MAX_TEXT_LENGTH = 2000;
 export function countCharacters(text: string): number {
   return text.normalize("NFC").replace(/\r\n|[\ud800-\udbff][\udc00-\udfff]/g, " ").length;
 }
+
+/** Whether a field holds more than whitespace, and no more than `limit` characters. */
+export function hasTextWithin(text: string, limit: number): boolean {
+  return text.trim() !== "" && countCharacters(text) <= limit;
+}

@@ -1,12 +1,12 @@
 import type { Caption } from "../history/generation";
 
 /** The words that are on screen together. Each page lasts until the next one starts. */
-export interface CaptionPage {
+interface CaptionPage {
   lines: string[];
   startMs: number;
 }
 
-export interface CaptionBox {
+interface CaptionBox {
   width: number;
   maxLines: number;
   /** In the unit of `width`. */

@@ -18,6 +18,7 @@ test("resizing across 768 points loses no typed text and no running job", async 
   await page.getByTestId("text").fill(spoken);
   await page.getByTestId("seed").fill("42");
   await readyApp.button("Generate").click();
+  await page.getByTestId("seed").fill("1.5");
   await page.getByTestId("text").fill("Typed meanwhile");
 
   for (const window of WINDOWS) {
@@ -26,7 +27,7 @@ test("resizing across 768 points loses no typed text and no running job", async 
     await expect(page.getByTestId("job-progress")).toBeVisible();
     await expect(page.getByTestId("text")).toHaveValue("Typed meanwhile");
     await expect(page.getByTestId("text")).toBeFocused();
-    await expect(page.getByTestId("seed")).toHaveValue("42");
+    await expect(page.getByTestId("seed")).toHaveValue("1.5");
     await expect(page.getByTestId("lab-text")).toHaveValue("Typed in the Lab");
     await expect(page.getByTestId("lab-seed")).toHaveValue("7");
   }

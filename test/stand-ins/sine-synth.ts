@@ -7,7 +7,7 @@ const SHORTEST_CHUNK_MS = 500;
 /** Each takes as long as a chunk. There is a draft from the second on. */
 const CLONE_STEPS = 5;
 
-export interface SineSynth extends Synth {
+interface SineSynth extends Synth {
   /** Chunks and steps of cloning made so far, over all jobs: the proof that a cancelled job does no more work. */
   readonly chunksMade: number;
   /** Whether a real engine would be holding the model. */

@@ -3,7 +3,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { UserError } from "@shared/errors";
 import { jpegUri } from "@shared/media/jpeg-uri";
-import type { Pickers } from "@shared/media/pickers";
+import { UNREADABLE_PICTURE, type Pickers } from "@shared/media/pickers";
 
 const JPEG_QUALITY = 0.85;
 
@@ -30,7 +30,7 @@ async function saveSquare(uri: string, maxSide: number): Promise<ImageResult> {
     held.push(square);
     return await square.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } catch (cause) {
-    throw new UserError("This picture could not be opened. Choose another.", { cause });
+    throw new UserError(UNREADABLE_PICTURE, { cause });
   } finally {
     for (const native of held) native.release();
   }

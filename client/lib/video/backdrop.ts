@@ -3,6 +3,7 @@ import type { SkCanvas, SkPaint, SkShader } from "@shopify/react-native-skia";
 import { MARK_PATH, MARK_SIZE } from "@/constants/mark";
 import { brand } from "@/constants/theme";
 import { UserError } from "@shared/errors";
+import { UNREADABLE_PICTURE } from "@shared/media/pickers";
 import { VIDEO_SIDE, type Scene } from "@shared/video/video";
 
 import type { Graphics } from "./graphics";
@@ -35,7 +36,7 @@ export function drawBackdrop(
 
   function drawPicture(jpeg: Uint8Array): void {
     const image = Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(jpeg)));
-    if (!image) throw new UserError("This picture could not be opened. Choose another.");
+    if (!image) throw new UserError(UNREADABLE_PICTURE);
     const [width, height] = [keep(image).width(), image.height()];
     const side = Math.min(width, height);
     canvas.drawImageRectOptions(

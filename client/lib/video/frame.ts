@@ -18,7 +18,7 @@ const ENTRANCE_RISE = 14;
 /** The poster is looked for in this much of the start. */
 const POSTER_WITHIN_MS = 1500;
 
-export interface Frames {
+interface Frames {
   /** The one function that draws a frame, on every platform. */
   draw(timeMs: number): void;
   posterMs(): number;

@@ -15,7 +15,7 @@ import { useAttempt } from "@/hooks/use-attempt";
 import { useWideWindow } from "@/hooks/use-wide-window";
 import type { TabScreenProps } from "@/navigation/routes";
 import type { Generation } from "@shared/history/generation";
-import { countCharacters, MAX_TEXT_LENGTH } from "@shared/text/limits";
+import { hasTextWithin, MAX_TEXT_LENGTH } from "@shared/text/limits";
 
 import { DeliveryCard } from "./delivery-card";
 import { useComposeJobs } from "./use-compose-jobs";
@@ -42,7 +42,7 @@ export function ComposeScreen({ navigation }: TabScreenProps<"Compose">): ReactE
   const wide = useWideWindow();
   const twoColumns = window.width >= TWO_COLUMN_WIDTH;
 
-  const hasText = text.trim() !== "" && countCharacters(text) <= MAX_TEXT_LENGTH;
+  const hasText = hasTextWithin(text, MAX_TEXT_LENGTH);
 
   function handleOpen({ id }: Generation): void {
     Keyboard.dismiss();

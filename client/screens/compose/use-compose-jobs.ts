@@ -25,13 +25,18 @@ const isFromCompose = (job: SpeechJob): boolean => job.request.source === "compo
 
 /** Follows Compose's jobs to their end. `onOpen` is called only while Compose is on screen. */
 export function useComposeJobs(onOpen: (generation: Generation) => void): ComposeJobs {
-  const { store } = useStudio().speech;
+  const { speech, history } = useStudio();
+  const { store } = speech;
   const navigation = useNavigation();
   const jobs = useStore(
     store,
     useShallow((state) => state.jobs.filter(isFromCompose)),
   );
-  const [waiting, setWaiting] = useState<Generation | null>(null);
+  const [finished, setWaiting] = useState<Generation | null>(null);
+  // Once it is deleted from History, its text must not stay on show here.
+  const waiting = useStore(history.store, ({ entries }) =>
+    entries.some(({ id }) => id === finished?.id) ? finished : null,
+  );
   const [failure, setFailure] = useState<string | null>(null);
 
   function open(generation: Generation): void {

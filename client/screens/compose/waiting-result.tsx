@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
-import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
+import { TitledText } from "@/components/titled-text";
 import { radius, space } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -30,12 +30,7 @@ export function WaitingResult({ text, onOpen }: WaitingResultProps): ReactElemen
       testID="waiting-result"
     >
       <Icon name="check-circle" color="good" />
-      <View style={styles.words}>
-        <AppText variant="control">{TITLE}</AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {preview}
-        </AppText>
-      </View>
+      <TitledText title={TITLE} detail={preview} detailLines={1} />
       <Icon name="chevron-right" color="good" />
     </AppPressable>
   );
@@ -49,5 +44,4 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.field,
   },
-  words: { flex: 1 },
 });

@@ -22,7 +22,7 @@ import type { TabScreenProps } from "@/navigation/routes";
 import { MAX_LAB_TEXT_LENGTH, MIN_LAB_VOICES } from "@shared/lab/lab";
 import { isUnfinished } from "@shared/speech/job";
 import { parseSeed } from "@shared/speech/seed";
-import { countCharacters } from "@shared/text/limits";
+import { hasTextWithin } from "@shared/text/limits";
 
 import { LabForm } from "./lab-form";
 import { LabResults } from "./lab-results";
@@ -50,7 +50,7 @@ export function LabScreen({ navigation }: TabScreenProps<"Lab">): ReactElement {
   const scroller = useRef<ScrollView>(null);
 
   const seed = parseSeed(typedSeed);
-  const hasText = text.trim() !== "" && countCharacters(text) <= MAX_LAB_TEXT_LENGTH;
+  const hasText = hasTextWithin(text, MAX_LAB_TEXT_LENGTH);
 
   function handleChangeText(changed: string): void {
     setText(changed);

@@ -9,6 +9,7 @@ import { FieldError } from "@/components/field-error";
 import { Icon } from "@/components/icon";
 import { SeedField } from "@/components/seed-field";
 import { TextWell } from "@/components/text-well";
+import { TitledText } from "@/components/titled-text";
 import { space } from "@/constants/theme";
 import { useStudio } from "@/contexts/services-context";
 import { useTheme } from "@/contexts/theme-context";
@@ -67,12 +68,7 @@ export function LabForm(props: LabFormProps): ReactElement {
             style={styles.voices}
             testID="lab-voices"
           >
-            <View style={styles.words}>
-              <AppText variant="subheading">{count}</AppText>
-              <AppText variant="small" color="secondary" numberOfLines={2}>
-                {names}
-              </AppText>
-            </View>
+            <TitledText title={count} detail={names} large detailLines={2} />
             <Icon name="chevron-right" color="secondary" />
           </AppPressable>
           {selected.length < MIN_LAB_VOICES && (
@@ -96,5 +92,4 @@ const styles = StyleSheet.create({
   form: { flexGrow: 1, gap: space.md },
   part: { gap: space.sm },
   voices: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  words: { flex: 1 },
 });

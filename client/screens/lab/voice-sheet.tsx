@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { FlatList, Modal, StyleSheet } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { FlatList, StyleSheet } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { AppModal } from "@/components/app-modal";
 import { Button } from "@/components/button";
 import { ListHeading } from "@/components/list-heading";
 import { Notice } from "@/components/notice";
@@ -38,14 +38,7 @@ export function VoiceSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? "none" : "slide"}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onClose}
-      aria-label="Voices to compare"
-    >
+    <AppModal animationType="slide" onRequestClose={onClose} aria-label="Voices to compare">
       {/* It covers the tab bar, so it has safe areas of its own. */}
       <BottomTabBarHeightContext value={undefined}>
         <SafeAreaProvider>
@@ -74,7 +67,7 @@ export function VoiceSheet({ onClose }: { onClose: () => void }): ReactElement {
           </Screen>
         </SafeAreaProvider>
       </BottomTabBarHeightContext>
-    </Modal>
+    </AppModal>
   );
 }
 

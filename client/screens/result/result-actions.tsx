@@ -33,9 +33,7 @@ export function ResultActions(props: ResultActionsProps): ReactElement {
   const error = sharing.error ?? starting.error ?? failure;
 
   function handleShare(): void {
-    // A second tap must not ask for a second sheet.
-    if (sharing.busy) return;
-    sharing.attempt("The audio could not be shared", () =>
+    sharing.attemptOnce("The audio could not be shared", () =>
       studio.history.shareAudio(generation.id),
     );
   }

@@ -35,7 +35,7 @@ const phaseOf = (uri: string | null): Phase => (uri ? { name: "ready", uri } : C
 export function useVideoExport(id: string): VideoExport {
   const { history, videos } = useStudio();
   const { pickers } = usePlatform();
-  const { error, busy, attempt, clearError } = useAttempt();
+  const { error, attemptOnce, clearError } = useAttempt();
   const [phase, setPhase] = useState<Phase>({ name: "opening" });
   const [look, setLook] = useState<VideoLook>({ picture: null, captioned: true });
   const making = useRef<AbortController>(null);
@@ -54,7 +54,8 @@ export function useVideoExport(id: string): VideoExport {
     setLook((current) => ({ ...current, ...change }));
   }
 
-  const share = (): void => attempt("The video could not be shared", () => history.shareVideo(id));
+  const share = (): void =>
+    attemptOnce("The video could not be shared", () => history.shareVideo(id));
 
   async function make(): Promise<void> {
     const { signal } = (making.current = new AbortController());
@@ -86,18 +87,13 @@ export function useVideoExport(id: string): VideoExport {
     error,
     changeLook,
     choosePicture: () =>
-      attempt("The picture could not be added", async () => {
+      attemptOnce("The picture could not be added", async () => {
         const picture = await pickers.pickPicture(VIDEO_SIDE);
         if (picture) changeLook({ picture });
       }),
-    make() {
-      if (!making.current) attempt("The video could not be made", make);
-    },
+    make: () => attemptOnce("The video could not be made", make),
     cancel: () => making.current?.abort(),
-    share() {
-      // A second tap must not ask for a second sheet.
-      if (!busy) share();
-    },
+    share,
     edit() {
       clearError();
       setPhase(CHOOSING);

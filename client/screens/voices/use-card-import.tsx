@@ -17,12 +17,10 @@ interface CardImport {
 export function useCardImport(onAdded: (voiceId: string) => void): CardImport {
   const { pickers } = usePlatform();
   const [card, setCard] = useState<VoiceCard | null>(null);
-  const { error, busy, attempt, clearError } = useAttempt();
+  const { error, attemptOnce, clearError } = useAttempt();
 
   function start(): void {
-    // A second tap must not ask for a second picker.
-    if (busy) return;
-    attempt("The file could not be read", async () => setCard(await pickCard(pickers)));
+    attemptOnce("The file could not be read", async () => setCard(await pickCard(pickers)));
   }
 
   const preview = card && (

@@ -28,19 +28,11 @@ export function useVoiceActions({ onSelect, onRecord, onChosen }: Destinations):
   const { voices } = useStudio();
   const { pickers } = usePlatform();
   const [question, setQuestion] = useState<Question | null>(null);
-  const { error, attempt, clearError } = useAttempt();
-  const picking = useRef(false);
+  const { error, attempt, attemptOnce, clearError } = useAttempt();
 
   async function choosePicture(voiceId: string): Promise<void> {
-    // A second tap must not ask for a second picker.
-    if (picking.current) return;
-    picking.current = true;
-    try {
-      const picture = await pickers.pickPicture(MAX_PICTURE_SIDE);
-      if (picture) await voices.setPicture(voiceId, picture);
-    } finally {
-      picking.current = false;
-    }
+    const picture = await pickers.pickPicture(MAX_PICTURE_SIDE);
+    if (picture) await voices.setPicture(voiceId, picture);
   }
 
   function perform(action: VoiceAction, voice: Voice): void {
@@ -55,7 +47,7 @@ export function useVoiceActions({ onSelect, onRecord, onChosen }: Destinations):
       case "favorite":
         return attempt("The star could not be saved", () => voices.setFavorite(id, !favorite));
       case "choose-picture":
-        return attempt("The picture could not be saved", () => choosePicture(id));
+        return attemptOnce("The picture could not be saved", () => choosePicture(id));
       case "remove-picture":
         return attempt("The picture could not be removed", () => voices.setPicture(id, null));
       default:

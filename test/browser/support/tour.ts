@@ -11,7 +11,7 @@ const NAME = "The narrator of the long winter evenings";
 const TEXT = "The wren sings on, and the garden listens. ".repeat(47).slice(0, 1999) + ".";
 
 /** Looks at what is on the screen, and leaves the window at a phone's width. */
-export type Visit = (stop: string) => Promise<void>;
+type Visit = (stop: string) => Promise<void>;
 
 async function tourVoices(app: App, visit: Visit) {
   const { page } = app;
