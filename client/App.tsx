@@ -18,7 +18,10 @@ import { ThemeProvider, useTheme } from "@/contexts/theme-context";
 import { createPlayer } from "@/lib/player";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { RecoveryScreen } from "@/screens/RecoveryScreen";
+import { RepairScreen } from "@/screens/RepairScreen";
+import { repairLibrary, type Recovered } from "@shared/library/repair-library";
 import type { Platform } from "@shared/platform";
+import { DamagedLibraryError } from "@shared/storage/damage";
 import { openStudio } from "@shared/studio";
 
 const FONTS = { [fonts.bold]: Nunito_700Bold, [fonts.semiBold]: Nunito_600SemiBold, ...ICON_FONTS };
@@ -29,7 +32,7 @@ type Start = { services: Services } | { error: unknown };
 export function createApp(loadPlatform: () => Promise<Platform>): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
-  // Kept across tries, so that the database is opened once.
+  // Kept across tries, so that the adapters are made once.
   let platform: Platform | undefined;
 
   async function start(): Promise<Start> {
@@ -45,6 +48,16 @@ export function createApp(loadPlatform: () => Promise<Platform>): ComponentType 
 
   // Outside the component: Android can mount it anew while the process and its jobs live on.
   let starting: Promise<Start> | undefined;
+  let repairing: Promise<Recovered> | undefined;
+
+  /** A second repair would set the new library aside, so a remounted screen gets the first one's. */
+  function repair(): Promise<Recovered> {
+    repairing ??= repairLibrary(platform!).catch((error: unknown) => {
+      repairing = undefined;
+      throw error;
+    });
+    return repairing;
+  }
 
   return function App(): ReactElement {
     const [started, setStarted] = useState<Start | null>(null);
@@ -56,6 +69,7 @@ export function createApp(loadPlatform: () => Promise<Platform>): ComponentType 
 
     function handleRetry(): void {
       starting = undefined;
+      repairing = undefined;
       setStarted(null);
     }
 
@@ -66,11 +80,15 @@ export function createApp(loadPlatform: () => Promise<Platform>): ComponentType 
           {started && "error" in started && (
             <ThemeProvider appearance="system">
               <SystemChrome />
-              <RecoveryScreen
-                title="Hushwren could not start"
-                error={started.error}
-                onRetry={handleRetry}
-              />
+              {started.error instanceof DamagedLibraryError ? (
+                <RepairScreen repair={repair} onContinue={handleRetry} />
+              ) : (
+                <RecoveryScreen
+                  title="Hushwren could not start"
+                  error={started.error}
+                  onRetry={handleRetry}
+                />
+              )}
             </ThemeProvider>
           )}
         </SafeAreaProvider>

@@ -8,14 +8,14 @@ import type { Microphone } from "./metering/microphone";
 import type { ModelManifest, Sha256 } from "./model/manifest";
 import type { ModelSource } from "./model/model-source";
 import type { Synth } from "./speech/synth";
-import type { Database } from "./storage/database";
+import type { Databases } from "./storage/database";
 import type { FileStore } from "./storage/file-store";
 import type { KeyValueStore } from "./storage/key-value-store";
 import type { VideoTools } from "./video/video";
 
 /** Everything that an entry point hands to the app. */
 export interface Platform {
-  database: Database;
+  databases: Databases;
   files: FileStore;
   keyValues: KeyValueStore;
   synth: Synth;

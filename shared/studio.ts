@@ -1,7 +1,9 @@
+import { bestEffort } from "./best-effort";
 import type { History } from "./history/history";
 import { openHistory } from "./history/open-history";
 import { createLab } from "./lab/create-lab";
 import type { Lab } from "./lab/lab";
+import { openLibrary, type DamagedCopy, type Library } from "./library/open-library";
 import { MODEL_FOLDER } from "./model/manifest";
 import type { Model } from "./model/model";
 import { openModel } from "./model/open-model";
@@ -12,7 +14,7 @@ import { createJobQueue } from "./speech/job-queue";
 import type { SpeechService } from "./speech/speech";
 import { createSpeechService } from "./speech/speech-service";
 import { folderBytes } from "./storage/folders";
-import { databaseBytes, prepareDatabase } from "./storage/schema";
+import { databaseBytes } from "./storage/schema";
 import { createVideos } from "./video/create-videos";
 import type { Videos } from "./video/video";
 import { openVoices } from "./voices/open-voices";
@@ -39,6 +41,7 @@ export interface Studio {
   videos: Videos;
   voices: Voices;
   settings: SettingsService;
+  damagedCopy: DamagedCopy;
   /** For the dice. */
   randomSeed(): number;
   storageUsed(): Promise<StorageUsed>;
@@ -46,12 +49,28 @@ export interface Studio {
   close(): Promise<void>;
 }
 
-/** Migrates the database, sweeps the files that a kill left, and goes on with a download. */
-export async function openStudio(given: Platform): Promise<Studio> {
-  const platform = { ...given, database: await prepareDatabase(given.database) };
+/**
+ * Migrates the database, sweeps the files that a kill left, and goes on with a download. Throws
+ * `DamagedLibraryError` before it has changed anything.
+ */
+export async function openStudio(platform: Platform): Promise<Studio> {
+  const library = await openLibrary(platform);
+  try {
+    return await openServices(platform, library);
+  } catch (error) {
+    await library.close();
+    throw error;
+  }
+}
+
+async function openServices(given: Platform, library: Library): Promise<Studio> {
+  const platform = { ...given, database: library.database, files: library.files };
   const settings = await openSettings(platform.keyValues, platform.randomSeed());
   const history = await openHistory(platform);
-  const queue = createJobQueue(platform);
+  const queue = createJobQueue(
+    platform,
+    () => void bestEffort("check the model", model.checkFile()),
+  );
   const voices = await openVoices(platform, settings, queue);
   const model = await openModel(platform, queue.stopAll);
   const speech = createSpeechService(platform, { queue, model, voices, history });
@@ -65,6 +84,7 @@ export async function openStudio(given: Platform): Promise<Studio> {
     videos: createVideos(platform, history),
     voices,
     settings,
+    damagedCopy: library.damagedCopy,
     randomSeed: () => platform.randomSeed(),
 
     async storageUsed() {
@@ -79,6 +99,7 @@ export async function openStudio(given: Platform): Promise<Studio> {
     async close() {
       await queue.close();
       await model.close();
+      await library.close();
     },
   };
 }

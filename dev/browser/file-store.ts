@@ -7,11 +7,11 @@ import { startWorker } from "./worker";
 /** Files in the origin private file system. */
 export async function openBrowserFiles(): Promise<FileStore> {
   const appenders = await startWorker<Appenders>("appender");
-  const objectUrls = new Map<string, string>();
+  const objectUrls = new Map<string, { url: string; lastModified: number }>();
 
   /** An object URL is of the file as it was, so it has to go when the file changes. */
   function revokeUrls(changed: string): void {
-    for (const [path, url] of objectUrls) {
+    for (const [path, { url }] of objectUrls) {
       if (path !== changed && !path.startsWith(`${changed}/`)) continue;
       URL.revokeObjectURL(url);
       objectUrls.delete(path);
@@ -46,8 +46,10 @@ export async function openBrowserFiles(): Promise<FileStore> {
     },
     async uri(path) {
       const blob = await readBlob(path);
-      const url = objectUrls.get(path) ?? URL.createObjectURL(blob);
-      objectUrls.set(path, url);
+      // A video is moved into its place without this store.
+      if (objectUrls.get(path)?.lastModified !== blob.lastModified) revokeUrls(path);
+      const url = objectUrls.get(path)?.url ?? URL.createObjectURL(blob);
+      objectUrls.set(path, { url, lastModified: blob.lastModified });
       return url;
     },
   };

@@ -1,4 +1,4 @@
-import { openCommonAdapters } from "@/lib/adapters/common";
+import { createCommonAdapters } from "@/lib/adapters/common";
 import { onForegroundChange } from "@/lib/adapters/lifecycle";
 import { createM4aEncoder } from "@shared/media/m4a";
 import { MODEL_MANIFEST } from "@shared/model/pinned-model";
@@ -17,13 +17,12 @@ import { browserVideoTools } from "./video-tools";
 import { startWorkerSynth } from "./worker-synth";
 
 export async function loadBrowserPlatform({ sine, model }: StandInRequest): Promise<Platform> {
-  const [common, files, synth] = await Promise.all([
-    openCommonAdapters(),
+  const [files, synth] = await Promise.all([
     openBrowserFiles(),
     sine ? createSineSynth(sine) : startWorkerSynth(),
   ]);
   return {
-    ...common,
+    ...createCommonAdapters(),
     files,
     synth,
     audioEncoder: createM4aEncoder(wasmAacEncoder),

@@ -1,13 +1,9 @@
 import sqlite from "node-sqlite3-wasm";
 
-import type { Database, SqlValue } from "@shared/storage/database";
-
-export interface NodeDatabase extends Database {
-  close(): void;
-}
+import type { Connection, SqlValue } from "@shared/storage/database";
 
 /** Takes a file's path, or ":memory:". */
-export function openNodeDatabase(file: string): NodeDatabase {
+export function openNodeDatabase(file: string): Connection {
   const database = new sqlite.Database(file);
   return {
     execAsync: async (sql) => database.exec(sql),
@@ -15,6 +11,6 @@ export function openNodeDatabase(file: string): NodeDatabase {
     getFirstAsync: async <Row>(sql: string, params: SqlValue[]) =>
       database.get(sql, params) as Row | null,
     getAllAsync: async <Row>(sql: string, params: SqlValue[]) => database.all(sql, params) as Row[],
-    close: () => database.close(),
+    closeAsync: async () => database.close(),
   };
 }

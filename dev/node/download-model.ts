@@ -22,7 +22,7 @@ export async function downloadModelTo(
 ): Promise<void> {
   const connection = openNodeDatabase(":memory:");
   const database = await prepareDatabase(connection);
-  const platform = createNodeModelPlatform(folder, database, url, manifest);
+  const platform = { ...createNodeModelPlatform(folder, url, manifest), database };
   const model = await openModel(platform, async () => {}, TIMING);
   let tries = 0;
 
@@ -40,6 +40,6 @@ export async function downloadModelTo(
     });
   } finally {
     await model.close();
-    connection.close();
+    await connection.closeAsync();
   }
 }

@@ -5,7 +5,6 @@ import type { Unsubscribe } from "@shared/device/lifecycle";
 import { createHttpModelSource } from "@shared/model/http-model-source";
 import type { ModelManifest } from "@shared/model/manifest";
 import type { ModelPlatform } from "@shared/model/open-model";
-import type { Database } from "@shared/storage/database";
 
 import { createNodeFileStore } from "./file-store";
 
@@ -14,12 +13,10 @@ const never = (): Unsubscribe => () => {};
 /** What the download needs in Node, which has no screen, background or network events. */
 export function createNodeModelPlatform(
   folder: string,
-  database: Database,
   modelUrl: string,
   modelManifest: ModelManifest,
-): ModelPlatform {
+): Omit<ModelPlatform, "database"> {
   return {
-    database,
     files: createNodeFileStore(folder),
     modelUrl,
     modelManifest,

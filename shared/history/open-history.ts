@@ -5,6 +5,7 @@ import { UserError } from "../errors";
 import { safeFileName } from "../media/file-name";
 import { createMutex } from "../mutex";
 import type { Platform } from "../platform";
+import type { WithDatabase } from "../storage/database";
 import { discardFile, folderBytes, sweepFolder } from "../storage/folders";
 import { saving } from "../storage/full-disk";
 import { eraseDeletedRows } from "../storage/schema";
@@ -37,7 +38,7 @@ export async function openHistory({
   database,
   files,
   shareSheet,
-}: Pick<Platform, "database" | "files" | "shareSheet">): Promise<HistoryService> {
+}: WithDatabase & Pick<Platform, "files" | "shareSheet">): Promise<HistoryService> {
   const saved = await readSummaries(database);
   const store = createStore(() => ({ entries: saved }));
   const inTurn = createMutex();
@@ -126,9 +127,7 @@ export async function openHistory({
     replaceVideo: (id, place) =>
       inTurn(async () => {
         await requireEntry(id);
-        const path = entryPath(ENTRY_FILES.video, id);
-        await files.remove(path);
-        await place(path);
+        await place(entryPath(ENTRY_FILES.video, id));
       }),
 
     remove: (id) => inTurn(() => erase(allIds().filter((other) => other === id))),

@@ -4,7 +4,7 @@ import { UserError } from "../errors";
 import { isUnfinished } from "../speech/job";
 import type { SpeechJob, SpeechService } from "../speech/speech";
 import { countCharacters } from "../text/limits";
-import type { Voice } from "../voices/voice";
+import { favoritesFirst, type Voice } from "../voices/voice";
 import type { Voices } from "../voices/voices";
 import {
   MAX_LAB_TEXT_LENGTH,
@@ -35,11 +35,7 @@ export function createLab(speech: SpeechService, voices: Voices): Lab {
   let jobs: SpeechJob[] = [];
 
   function arrange(): Pick<LabState, "candidates" | "selected"> {
-    const library = voices.store.getState().voices;
-    const candidates = [
-      ...library.filter(({ favorite }) => favorite),
-      ...library.filter(({ favorite }) => !favorite),
-    ];
+    const candidates = favoritesFirst(voices.store.getState().voices);
     const selected = candidates.filter(({ id }, index) =>
       chosenIds ? chosenIds.includes(id) : index < MAX_LAB_VOICES,
     );

@@ -2,12 +2,13 @@ import { createStore } from "zustand/vanilla";
 
 import { bestEffort } from "../best-effort";
 import type { Platform } from "../platform";
+import type { WithDatabase } from "../storage/database";
 import type { ReadonlyStore } from "../store";
 import { MODEL_FOLDER, MODEL_PATH } from "./manifest";
 import type { ModelAsset, ModelState, ModelStatus } from "./model";
 import { readModelRecord, writeModelRecord } from "./model-record";
 
-const FILE_LOST = "The speech model's file is missing or incomplete. Download it again.";
+export const FILE_LOST = "The speech model's file is missing or incomplete. Download it again.";
 
 type Reason = Partial<Pick<ModelAsset, "pausedBy" | "lastError">>;
 
@@ -28,7 +29,7 @@ export async function openModelStatus({
   database,
   files,
   modelManifest: { version, totalBytes, sha256 },
-}: Pick<Platform, "database" | "files" | "modelManifest">): Promise<StatusKeeper> {
+}: WithDatabase & Pick<Platform, "files" | "modelManifest">): Promise<StatusKeeper> {
   const readDisk = async (): Promise<{ doneBytes: number; freeBytes: number }> => ({
     doneBytes: (await files.size(MODEL_PATH)) ?? 0,
     freeBytes: await files.freeBytes(),

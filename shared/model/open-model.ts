@@ -3,14 +3,16 @@ import { createAwakeSwitch } from "../device/keep-awake";
 import { UserError } from "../errors";
 import { createMutex } from "../mutex";
 import type { Platform } from "../platform";
+import type { WithDatabase } from "../storage/database";
 import {
   DOWNLOAD_TIMING,
   downloadModel,
   WAITING_FOR_NETWORK,
   type DownloadPlatform,
 } from "./download";
+import { MODEL_PATH } from "./manifest";
 import type { Model, ModelAsset } from "./model";
-import { openModelStatus } from "./model-status";
+import { FILE_LOST, openModelStatus } from "./model-status";
 import { verifyModelFile } from "./verify";
 
 /** "Under 6 GB". A phone sold with 6 GB reports less, since the system keeps some for itself. */
@@ -19,11 +21,14 @@ const LOW_MEMORY_BYTES = 5.2 * 2 ** 30;
 const DAMAGED = "The speech model's file was damaged, so it was deleted. Download it again.";
 
 export type ModelPlatform = DownloadPlatform &
-  Pick<Platform, "database" | "network" | "lifecycle" | "keepAwake" | "memoryBytes">;
+  WithDatabase &
+  Pick<Platform, "network" | "lifecycle" | "keepAwake" | "memoryBytes">;
 
 export interface ModelService extends Model {
   /** Throws `UserError` unless the engine may use the file. */
   requireReady(): void;
+  /** If the file has gone missing or been cut short, stops every job and asks for it again. */
+  checkFile(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -138,6 +143,13 @@ export async function openModel(
     verifyAgain: () => (recheck ??= inTurn(verifyAgain).finally(() => (recheck = null))),
 
     remove: () => inTurn(() => discard("absent")),
+
+    checkFile: () =>
+      inTurn(async () => {
+        const { state, totalBytes } = store.getState();
+        if (state !== "ready" || (await platform.files.size(MODEL_PATH)) === totalBytes) return;
+        await discard("failed", FILE_LOST);
+      }),
 
     requireReady() {
       if (discarding || store.getState().state !== "ready") {

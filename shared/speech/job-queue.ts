@@ -24,11 +24,11 @@ interface Entry {
   stop(outcome: JobOutcome<never>): void;
 }
 
-export function createJobQueue({
-  synth,
-  lifecycle,
-  keepAwake,
-}: Pick<Platform, "synth" | "lifecycle" | "keepAwake">): EngineQueue {
+/** `onFailure` hears of each task that throws without having been stopped. */
+export function createJobQueue(
+  { synth, lifecycle, keepAwake }: Pick<Platform, "synth" | "lifecycle" | "keepAwake">,
+  onFailure: () => void,
+): EngineQueue {
   const setAwake = createAwakeSwitch(keepAwake, "speech");
   const waiting = new Set<Entry>();
   let current: Entry | null = null;
@@ -76,11 +76,15 @@ export function createJobQueue({
       voiceId: task.voiceId,
       async run() {
         store.setState({ state: "running", progress: 0 }, true);
+        lifecycle.checkMemory?.();
         try {
           const result = await task.run({
             signal,
             onProgress(done, total) {
-              if (!signal.aborted) store.setState({ progress: done / total });
+              if (signal.aborted) return;
+              store.setState({ progress: done / total });
+              // After the last step a warning would only throw finished work away.
+              if (done < total) lifecycle.checkMemory?.();
             },
             commit() {
               throwIfAborted(signal);
@@ -90,6 +94,7 @@ export function createJobQueue({
           finish({ state: "done", result });
         } catch (error) {
           finish({ state: "error", message: describeError(error, task.failure) });
+          if (!signal.aborted) onFailure();
         }
       },
       stop(outcome) {

@@ -1,6 +1,7 @@
 import { bestEffort } from "../best-effort";
 import { UserError } from "../errors";
-import { createMutex } from "../mutex";
+import { createMutex, type Mutex } from "../mutex";
+import { DamagedLibraryError, throwNamingDamage } from "./damage";
 import type { Database } from "./database";
 
 /** Step n takes the database from `user_version` n to n + 1. A released step never changes. */
@@ -59,7 +60,8 @@ const MIGRATIONS = [
 
 /** expo-sqlite lets statements overlap, and VACUUM fails while another one is open. */
 function oneAtATime(database: Database): Database {
-  const inTurn = createMutex();
+  const mutex = createMutex();
+  const inTurn: Mutex = (work) => mutex(work).catch(throwNamingDamage);
   return {
     execAsync: (sql) => inTurn(() => database.execAsync(sql)),
     runAsync: (sql, params) => inTurn(() => database.runAsync(sql, params)),
@@ -71,6 +73,15 @@ function oneAtATime(database: Database): Database {
 async function readPragma(database: Database, name: string): Promise<number> {
   const row = await database.getFirstAsync<Record<string, number>>(`PRAGMA ${name}`, []);
   return row?.[name] ?? 0;
+}
+
+/** Reads every page, because a row that damage hides would have its files swept as orphans. */
+async function requireSound(database: Database): Promise<void> {
+  const found = await database.getFirstAsync<{ integrity_check: string }>(
+    "PRAGMA integrity_check(1)",
+    [],
+  );
+  if (found?.integrity_check !== "ok") throw new DamagedLibraryError(found?.integrity_check);
 }
 
 async function migrate(database: Database): Promise<void> {
@@ -90,13 +101,17 @@ async function migrate(database: Database): Promise<void> {
   }
 }
 
-/** Brings the database up to date, and returns the handle that every service must use. */
+/**
+ * Brings the database up to date, and returns the handle that every service must use. Throws
+ * `DamagedLibraryError`, having changed nothing.
+ */
 export async function prepareDatabase(connection: Database): Promise<Database> {
   const database = oneAtATime(connection);
   // Deleted rows are overwritten, and no write-ahead log or temporary file keeps a copy of them.
   await database.execAsync(
     "PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE; PRAGMA temp_store = MEMORY;",
   );
+  await requireSound(database);
   await migrate(database);
   return database;
 }
@@ -107,6 +122,11 @@ export async function prepareDatabase(connection: Database): Promise<Database> {
  */
 export function eraseDeletedRows(database: Database): Promise<void> {
   return bestEffort("rebuild the database", database.execAsync("VACUUM"));
+}
+
+/** Whether no release has stored anything in it. */
+export async function isBlank(connection: Database): Promise<boolean> {
+  return (await readPragma(oneAtATime(connection), "user_version")) === 0;
 }
 
 export async function databaseBytes(database: Database): Promise<number> {

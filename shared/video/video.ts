@@ -39,7 +39,7 @@ export interface VideoWriter {
   /** `pixels` may be overwritten once this has settled. */
   addFrame(pixels: Uint8Array): Promise<void>;
   finish(): Promise<void>;
-  /** Moves the finished draft to a free path of the `FileStore`. */
+  /** Moves the finished draft to a path of the `FileStore`, in place of any file there. */
   moveTo(path: string): Promise<void>;
   /** Frees the encoder, and removes the draft if it was not moved. */
   close(): Promise<void>;

@@ -6,12 +6,13 @@ import { createMutex } from "../mutex";
 import type { Platform } from "../platform";
 import type { SettingsService } from "../settings/settings";
 import type { EngineQueue } from "../speech/job-queue";
+import type { WithDatabase } from "../storage/database";
 import { discardFile, folderBytes, sweepFolder } from "../storage/folders";
 import { saving } from "../storage/full-disk";
 import { eraseDeletedRows } from "../storage/schema";
 import { FINGERPRINT_BYTES } from "./fingerprint";
 import { CARD_FOLDER, shareCard } from "./share-card";
-import type { NewVoice, Voice } from "./voice";
+import { favoritesFirst, PICTURE_FOLDER, type NewVoice, type Voice } from "./voice";
 import { uniqueVoiceName } from "./voice-name";
 import {
   deleteVoice,
@@ -22,7 +23,6 @@ import {
 } from "./voice-records";
 import type { Voices, VoicesState } from "./voices";
 
-const PICTURE_FOLDER = "pictures";
 const VOICE_DELETED = "Voice deleted";
 
 export interface VoicesService extends Voices {
@@ -36,7 +36,7 @@ function arrange(voices: Voice[], chosenId: string | null): VoicesState {
   const plain = [...builtin, ...voices.filter(({ kind }) => kind !== "builtin")];
   return {
     voices,
-    picker: [...plain.filter((v) => v.favorite), ...plain.filter((v) => !v.favorite)],
+    picker: favoritesFirst(plain),
     chosen: voices.find(({ id }) => id === chosenId) ?? builtin[0],
   };
 }
@@ -48,7 +48,7 @@ function checkFingerprint(fingerprint: Uint8Array): void {
 }
 
 export async function openVoices(
-  platform: Pick<Platform, "database" | "files" | "shareSheet" | "newId">,
+  platform: WithDatabase & Pick<Platform, "files" | "shareSheet" | "newId">,
   settings: SettingsService,
   queue: EngineQueue,
 ): Promise<VoicesService> {

@@ -2,6 +2,8 @@ import type { BuiltinKey } from "./builtin-voices";
 
 export { FINGERPRINT_BYTES } from "./fingerprint";
 
+export const PICTURE_FOLDER = "pictures";
+
 export type VoiceKind = "builtin" | "custom" | "imported";
 
 /** The fingerprint stays in the database until `Voices.source` asks for it. */
@@ -29,4 +31,9 @@ export interface NewVoice {
   consentAt: string;
   /** A JPEG. */
   picture?: Uint8Array;
+}
+
+/** Each of the two groups keeps its order. */
+export function favoritesFirst(voices: Voice[]): Voice[] {
+  return [...voices.filter((v) => v.favorite), ...voices.filter((v) => !v.favorite)];
 }

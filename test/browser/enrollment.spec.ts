@@ -128,6 +128,21 @@ test.describe("with a slow engine", () => {
     expect(await fingerprintOf(readyApp, "Mine")).not.toEqual(old);
   });
 
+  test("a kill while the fingerprint is made leaves no voice and no audio", async ({
+    readyApp,
+    page,
+  }) => {
+    const stored = await readyApp.storedBytes();
+    await openLevelCheck(readyApp);
+    await record(readyApp, 5);
+    await readyApp.button("Save").click();
+    await expect(page.getByTestId("clone-progress")).toHaveText(/^[2-6]0%$/);
+    await page.reload();
+    await page.getByTestId("tab-voices").click();
+    await expect(page.getByTestId("no-custom-voices")).toBeVisible();
+    expect((await readyApp.storedBytes()).equals(stored)).toBe(true);
+  });
+
   test("cloning is queued behind speech, and cancelling or leaving saves nothing", async ({
     readyApp,
     page,

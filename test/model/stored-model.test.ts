@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { MODEL_PATH } from "@shared/model/manifest";
 import { MODEL_MANIFEST } from "@shared/model/pinned-model";
@@ -18,19 +18,35 @@ async function downloaded() {
   return { device, model, file: device.locate(MODEL_PATH) };
 }
 
-test.each([
+const DAMAGES = [
   ["gone missing", (file: string) => fs.rmSync(file)],
   ["been cut short", (file: string) => fs.truncateSync(file, 1000)],
-])("a file that has %s is noticed at start, and Retry mends it", async (_, damage) => {
-  const { device, file } = await downloaded();
-  damage(file);
-  const model = await bootModel(device);
-  expect(model.store.getState()).toMatchObject({
-    state: "failed",
-    lastError: expect.stringContaining("missing or incomplete"),
-  });
-  await model.download();
-  await expectReadyWithRightBytes(device, model);
+] as const;
+
+test.each(DAMAGES)(
+  "a file that has %s is noticed at start, and Retry mends it",
+  async (_, damage) => {
+    const { device, file } = await downloaded();
+    damage(file);
+    const model = await bootModel(device);
+    expect(model.store.getState()).toMatchObject({
+      state: "failed",
+      lastError: expect.stringContaining("missing or incomplete"),
+    });
+    await model.download();
+    await expectReadyWithRightBytes(device, model);
+  },
+);
+
+test.each(DAMAGES)("a file that has %s is noticed when a job fails on it", async (_, damage) => {
+  const { device, studio } = await readyStudio();
+  damage(device.locate(MODEL_PATH));
+  vi.spyOn(device.synth, "synthesize").mockRejectedValueOnce("Deserialize tensor failed");
+  generate(studio);
+  expect((await reaches(studio.model, "failed")).lastError).toContain("missing or incomplete");
+  await studio.model.download();
+  await expectReadyWithRightBytes(device, studio.model);
+  await speak(studio);
 });
 
 test("Verify again shows progress without leaving ready", async () => {

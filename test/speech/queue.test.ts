@@ -137,6 +137,16 @@ test("a memory warning ends the running job and frees the engine before the next
   expect((await queued.finished).state).toBe("done");
 });
 
+test("a system that warns only when asked is asked as a job starts and after each chunk", async () => {
+  const { device, studio, running, queued } = await busyStudio();
+  device.memory.low = true;
+  const stopped = { state: "error", message: expect.stringContaining("Not enough memory") };
+  expect(await Promise.all([running.finished, queued.finished])).toEqual([stopped, stopped]);
+  expect(device.synth.chunksMade).toBe(2);
+  device.memory.low = false;
+  await speak(studio);
+});
+
 test("a memory warning while idle frees the engine", async () => {
   const { device, studio } = await readyStudio();
   await speak(studio);

@@ -71,14 +71,18 @@ test("a database from a newer release is refused, not changed", async () => {
   await database.execAsync("PRAGMA user_version = 999");
   await expect(prepareDatabase(database)).rejects.toThrow("Update the app");
   expect(await database.getAllAsync("SELECT name FROM sqlite_schema", [])).toEqual([]);
-  database.close();
+  await database.closeAsync();
 });
 
 test("SQLite's own error for a full disk is told in the user's words", async () => {
   const { device } = await readyStudio();
-  const studio = await device.boot(async (platform) => {
-    await platform.database.execAsync("PRAGMA max_page_count = 1");
-    return openStudio(platform);
+  const studio = await device.boot((platform) => {
+    async function open(name: string) {
+      const connection = await platform.databases.open(name);
+      await connection.execAsync("PRAGMA max_page_count = 1");
+      return connection;
+    }
+    return openStudio({ ...platform, databases: { ...platform.databases, open } });
   });
   const voice = newVoice("Mine", { picture: new Uint8Array(4) });
   await expect(studio.voices.add(voice)).rejects.toThrow("Not enough storage");

@@ -7,6 +7,7 @@ import { onTestFinished } from "vitest";
 
 import type { SharedFile } from "@shared/media/share-sheet";
 import type { Platform } from "@shared/platform";
+import type { Connection, Databases } from "@shared/storage/database";
 
 import { openNodeDatabase } from "../../dev/node/database";
 import { createNodeModelPlatform } from "../../dev/node/model-platform";
@@ -34,11 +35,29 @@ export async function createDevice(options: ModelServerOptions & { chunkDelayMs?
   const awake = new Set<string>();
   const shared: SharedFile[] = [];
   const synth = createSineSynth(options);
+  /** A shortage that the system tells of only when it is asked. */
+  const memory = { low: false };
   let shutDown = async () => {};
 
   const on = (event: string) => (listener: (value: boolean) => void) => {
     events.on(event, listener);
     return () => void events.off(event, listener);
+  };
+
+  const connections = new Set<Connection>();
+  async function close(connection: Connection) {
+    if (connections.delete(connection)) await connection.closeAsync();
+  }
+
+  const databases: Databases = {
+    async open(name) {
+      const connection = openNodeDatabase(path.join(folder, name));
+      connections.add(connection);
+      // Waiting for the disk guards against a power cut, which no test makes. A damaged file refuses.
+      await Promise.allSettled([connection.execAsync("PRAGMA synchronous = OFF")]);
+      return { ...disk.database(connection), closeAsync: () => close(connection) };
+    },
+    remove: async (name) => fs.rmSync(path.join(folder, name), { force: true }),
   };
 
   /** Ends the app that is running, if any, and starts one on what it left behind. */
@@ -47,14 +66,10 @@ export async function createDevice(options: ModelServerOptions & { chunkDelayMs?
     overrides: Partial<Platform> = {},
   ): Promise<App> {
     await stop();
-    const connection = openNodeDatabase(path.join(folder, DATABASE));
-    shutDown = async () => connection.close();
-    // Waiting for the disk guards against a power cut, which no test makes.
-    await connection.execAsync("PRAGMA synchronous = OFF");
-    const node = createNodeModelPlatform(folder, connection, server.url, server.manifest);
+    const node = createNodeModelPlatform(folder, server.url, server.manifest);
     const app = await open({
       ...node,
-      database: disk.database(connection),
+      databases,
       files: disk.files(node.files),
       keyValues: {
         getItem: async (key) => keyValues.get(key) ?? null,
@@ -63,7 +78,11 @@ export async function createDevice(options: ModelServerOptions & { chunkDelayMs?
       synth,
       audioEncoder: { encodeM4a: async (samples) => new Uint8Array(samples.buffer) },
       shareSheet: { share: async (file) => void shared.push(file) },
-      lifecycle: { onForegroundChange: on("foreground"), onMemoryWarning: on("memory") },
+      lifecycle: {
+        onForegroundChange: on("foreground"),
+        onMemoryWarning: on("memory"),
+        checkMemory: () => memory.low && queueMicrotask(() => events.emit("memory")),
+      },
       network: { onChange: on("network") },
       keepAwake: {
         activate: async (tag) => void awake.add(tag),
@@ -73,16 +92,14 @@ export async function createDevice(options: ModelServerOptions & { chunkDelayMs?
       randomSeed: () => randomInt(2 ** 32),
       ...overrides,
     });
-    shutDown = async () => {
-      await app.close();
-      connection.close();
-    };
+    shutDown = () => app.close();
     return app;
   }
 
   async function stop() {
     await shutDown();
     shutDown = async () => {};
+    for (const connection of connections) await close(connection);
   }
 
   onTestFinished(async () => {
@@ -97,6 +114,7 @@ export async function createDevice(options: ModelServerOptions & { chunkDelayMs?
     keyValues,
     awake,
     shared,
+    memory,
     boot,
     stop,
     locate: (file: string) => path.join(folder, file),

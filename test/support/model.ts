@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import { expect } from "vitest";
 
+import { databaseName } from "@shared/library/set-aside";
 import type { DownloadTiming } from "@shared/model/download";
 import { MODEL_PATH } from "@shared/model/manifest";
 import type { Model, ModelState } from "@shared/model/model";
@@ -21,7 +22,7 @@ export function bootModel(
   overrides: Partial<Platform> = {},
 ) {
   return device.boot(async (platform) => {
-    const database = await prepareDatabase(platform.database);
+    const database = await prepareDatabase(await platform.databases.open(databaseName(1)));
     return openModel({ ...platform, database }, async () => {}, { ...QUICK, ...timing });
   }, overrides);
 }

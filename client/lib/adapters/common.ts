@@ -3,18 +3,25 @@ import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from "expo
 import { totalMemory } from "expo-device";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { addNetworkStateListener } from "expo-network";
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { fetch } from "expo/fetch";
 
 import { createHttpModelSource } from "@shared/model/http-model-source";
 import type { Platform } from "@shared/platform";
 
-/** On a phone it lies in `SQLite/` under the document directory. */
-const DATABASE_NAME = "hushwren.db";
+/** On a phone they lie in `SQLite/` under the document directory. */
+const databases: Platform["databases"] = {
+  open: (name) => openDatabaseAsync(name),
+  async remove(name) {
+    // Deleting one that is not there is an error, and nothing tells whether it is.
+    await (await openDatabaseAsync(name)).closeAsync();
+    await deleteDatabaseAsync(name);
+  },
+};
 
 type CommonAdapters = Pick<
   Platform,
-  | "database"
+  | "databases"
   | "keyValues"
   | "network"
   | "keepAwake"
@@ -26,9 +33,9 @@ type CommonAdapters = Pick<
 >;
 
 /** The adapters whose Expo modules work alike on a phone and in a browser. */
-export async function openCommonAdapters(): Promise<CommonAdapters> {
+export function createCommonAdapters(): CommonAdapters {
   return {
-    database: await openDatabaseAsync(DATABASE_NAME),
+    databases,
     keyValues: AsyncStorage,
     network: {
       onChange(listener) {

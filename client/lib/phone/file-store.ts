@@ -8,6 +8,13 @@ import { createScratchFolder } from "./scratch";
 export const documentFile = (path: string): File => new File(Paths.document, path);
 const documentFolder = (path: string): Directory => new Directory(Paths.document, path);
 
+/** Makes the folders that are missing, and replaces any file there. */
+export async function moveIntoDocuments(draft: File, path: string): Promise<void> {
+  const file = documentFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await draft.move(file, { overwrite: true });
+}
+
 function withHandle<T>(file: File, mode: FileMode, work: (handle: FileHandle) => T): T {
   const handle = file.open(mode);
   try {
@@ -38,9 +45,7 @@ export const phoneFiles: FileStore = {
       draft.create();
       // Not `File.write`: on Android that ignores a short write, which is how a disk fills.
       withHandle(draft, FileMode.WriteOnly, (handle) => handle.writeBytes(bytes));
-      const file = documentFile(path);
-      file.parentDirectory.create({ intermediates: true, idempotent: true });
-      await draft.move(file, { overwrite: true });
+      await moveIntoDocuments(draft, path);
     } finally {
       folder.delete();
     }

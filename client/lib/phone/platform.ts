@@ -4,12 +4,12 @@ import { createM4aEncoder } from "@shared/media/m4a";
 import { MODEL_MANIFEST, MODEL_URL } from "@shared/model/pinned-model";
 import type { Platform } from "@shared/platform";
 
-import { openCommonAdapters } from "../adapters/common";
+import { createCommonAdapters } from "../adapters/common";
 import { onForegroundChange } from "../adapters/lifecycle";
 import { readEngineAsset } from "./engine-assets";
 import { loadRuntime } from "./engine-runtime";
 import { phoneFiles } from "./file-store";
-import { onMemoryWarning } from "./memory-warning";
+import { checkMemory, onMemoryWarning } from "./memory-warning";
 import { phoneMicrophone } from "./microphone";
 import { phonePickers } from "./pickers";
 import { clearScratch } from "./scratch";
@@ -24,7 +24,7 @@ export async function loadPhonePlatform(): Promise<Platform> {
   await excludeDocumentsFromBackup();
   clearScratch();
   return {
-    ...(await openCommonAdapters()),
+    ...createCommonAdapters(),
     files: phoneFiles,
     synth: createEngine({
       readAsset: readEngineAsset,
@@ -36,7 +36,7 @@ export async function loadPhonePlatform(): Promise<Platform> {
     shareSheet: systemShareSheet,
     pickers: phonePickers,
     microphone: phoneMicrophone,
-    lifecycle: { onForegroundChange, onMemoryWarning },
+    lifecycle: { onForegroundChange, onMemoryWarning, checkMemory },
     modelUrl: MODEL_URL,
     modelManifest: MODEL_MANIFEST,
   };

@@ -14,7 +14,7 @@ import {
 
 import type { SkiaLibrary } from "../video/graphics";
 import { FRAME_BYTES, openPainter, type FrameBuffer } from "../video/painter";
-import { documentFile } from "./file-store";
+import { documentFile, moveIntoDocuments } from "./file-store";
 import { createScratchFolder } from "./scratch";
 
 /** Skia's native `readPixels` fills a fourth argument, which its types leave out. */
@@ -77,11 +77,7 @@ async function openWriter(audioPath: string): Promise<VideoWriter> {
       await native.encodeFrame();
     },
     finish: () => native.finish(),
-    async moveTo(path) {
-      const file = documentFile(path);
-      file.parentDirectory.create({ intermediates: true, idempotent: true });
-      await draft.move(file);
-    },
+    moveTo: (path) => moveIntoDocuments(draft, path),
     close,
   };
 }

@@ -9,6 +9,7 @@ import { formatBytes } from "@/lib/format";
 import { describeError } from "@shared/errors";
 import type { StorageUsed } from "@shared/studio";
 
+import { DamagedCopyRow } from "./damaged-copy-row";
 import { SettingRow } from "./setting-row";
 
 export function StorageCard(): ReactElement {
@@ -46,6 +47,7 @@ export function StorageCard(): ReactElement {
           ]}
         />
       )}
+      <DamagedCopyRow />
     </Card>
   );
 }
