@@ -16,7 +16,11 @@ function project(platform) {
     haste: preset.haste,
     resolver: preset.resolver,
     moduleFileExtensions: preset.moduleFileExtensions,
-    moduleNameMapper: require("jest-expo/jest-preset").moduleNameMapper,
+    moduleNameMapper: {
+      ...require("jest-expo/jest-preset").moduleNameMapper,
+      // The library's own build of the same source, which Babel need not go through.
+      "^@shopify/react-native-skia$": "@shopify/react-native-skia/lib/commonjs",
+    },
     setupFiles: [...preset.setupFiles, "<rootDir>/test/entry/setup.ts"],
     transform: {
       [ASSETS]: "<rootDir>/test/entry/asset-transformer.js",

@@ -9,4 +9,11 @@ import { readRequest } from "./stand-in-request";
 
 const standIns = readRequest(location.search);
 
-registerRootComponent(createApp(() => loadBrowserPlatform(standIns)));
+registerRootComponent(
+  createApp(async () => {
+    const platform = await loadBrowserPlatform(standIns);
+    // For the console, and for the tests that hold these adapters to their contracts.
+    Object.assign(globalThis, { platform });
+    return platform;
+  }),
+);

@@ -8,8 +8,11 @@ import { ExpoFetchModule } from "./native/fetch";
 import { ExpoAsset, ExponentFileSystem, FileSystem } from "./native/file-system";
 import { expo } from "./native/host";
 import { Onnxruntime } from "./native/onnxruntime";
+import { ExpoImageManipulator, ExponentImagePicker } from "./native/pictures";
+import { RNSkiaModule } from "./native/skia";
 import { ExpoSQLite } from "./native/sqlite";
 import { ExpoCrypto, ExpoDocumentPicker, ExpoSharing } from "./native/system";
+import { NativeVideo } from "./native/video";
 
 // As in a release, where no library looks for a dev server.
 Object.assign(globalThis, { __DEV__: false });
@@ -34,14 +37,16 @@ const MODULES: Record<string, object> = {
   ExpoCrypto,
   ExpoDocumentPicker,
   ExpoFetchModule,
+  ExpoImageManipulator,
   ExponentFileSystem,
+  ExponentImagePicker,
   ExpoSharing,
   ExpoSQLite,
   FileSystem,
   NativeMedia,
-  // Only imported: no test here makes a video.
+  NativeVideo,
+  // Only imported: no test here plays a video.
   ExpoVideo: { VideoPlayer: class extends expo.SharedObject {} },
-  NativeVideo: {},
 };
 
 const core = require("expo-modules-core");
@@ -50,3 +55,4 @@ for (const finder of ["requireNativeModule", "requireOptionalNativeModule"]) {
   core[finder] = (name: string) => MODULES[name] ?? findIdle(name);
 }
 NativeModules.Onnxruntime = Onnxruntime;
+Object.defineProperty(NativeModules, "RNSkiaModule", { value: RNSkiaModule });

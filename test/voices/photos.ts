@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import { execFileSync } from "node:child_process";
 
 const ffmpeg = (options: string, input?: Uint8Array) =>

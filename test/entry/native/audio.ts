@@ -58,9 +58,15 @@ export const ExpoAudio = {
   requestRecordingPermissionsAsync: permission,
 };
 
+/** Whether Android says that it is short of memory when it is asked. */
+export const memory = { low: false };
+
 /** modules/native-media, on FFmpeg's encoder. */
 export const NativeMedia = Object.assign(new expo.NativeModule(), {
   aacDelaySamples: 1024,
+  async checkMemory() {
+    if (memory.low) NativeMedia.emit("onLowMemory");
+  },
   async encodeAac(pcm: Uint8Array, sampleRate: number, bitrate: number) {
     const samples = new host.realm.Float32Array(pcm.slice().buffer);
     const { frames } = await host.wasmAacEncoder.encode(samples, sampleRate, bitrate);

@@ -25,6 +25,10 @@ class NativeDatabase {
     this.connection.exec(sql);
   }
 
+  async closeAsync() {
+    this.connection.close();
+  }
+
   async prepareAsync(statement: NativeStatement, sql: string) {
     statement.sql = sql;
   }
@@ -63,6 +67,7 @@ export const ExpoSQLite = {
   defaultDatabaseDirectory: path.join(DOCUMENTS, "SQLite"),
   ensureDatabasePathExistsAsync: async (file: string) =>
     fs.mkdirSync(path.dirname(file), { recursive: true }),
+  deleteDatabaseAsync: async (file: string) => fs.rmSync(file),
   NativeDatabase,
   NativeStatement,
 };
