@@ -28,7 +28,11 @@ function yieldingAfterRuns(session: ort.InferenceSession): ort.InferenceSession 
 const runtime: Runtime = {
   Tensor: ort.Tensor,
   async openSession(_name, graph, options) {
-    const externalData = [{ path: WEIGHTS_FILE, data: await readBlob(MODEL_PATH) }];
+    // The runtime reads the whole model for each session that is given it, needed or not.
+    const needsWeights = new TextDecoder().decode(graph).includes(WEIGHTS_FILE);
+    const externalData = needsWeights
+      ? [{ path: WEIGHTS_FILE, data: await readBlob(MODEL_PATH) }]
+      : [];
     return yieldingAfterRuns(
       await ort.InferenceSession.create(graph, { ...options, externalData }),
     );
