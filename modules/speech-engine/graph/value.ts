@@ -2,7 +2,7 @@ import type { Attributes, Graph } from "./graph";
 import { ELEMENT_TYPES, type ElementType } from "./onnx";
 
 /** A number stands for a scalar of the other operand's type. */
-export type Operand = Value | number;
+type Operand = Value | number;
 
 /** For `slice`: past the end of any axis. */
 export const END = 2 ** 31 - 1;

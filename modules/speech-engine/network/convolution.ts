@@ -4,7 +4,7 @@ import { repeatEach } from "./layers";
 import { readSteps, type MeasuredSignal, type Signal } from "./tiling";
 import { toomCookMatrix } from "./toom-cook";
 
-export interface Filter extends FilterShape {
+interface Filter extends FilterShape {
   /** [out, in * taps], as the publisher stores it. */
   weight: Value;
   /** Multiplies the taps of each input channel: [1, in]. */
@@ -35,7 +35,9 @@ export function convolution(input: Signal, filter: Filter, fused: Fused): Measur
   };
 
   const taps = evaluateTaps("filter", input.rows);
-  const output = convolveBlocks(input, filter, fused, (x) => x.apply("FusedMatMul", [taps], { transB: 1 }));
+  const output = convolveBlocks(input, filter, fused, (x) =>
+    x.apply("FusedMatMul", [taps], { transB: 1 }),
+  );
 
   // The same convolution, with the filter turned round in time and from outputs to inputs.
   const backward = (gradient: Value): Value => {

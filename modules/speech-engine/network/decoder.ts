@@ -6,7 +6,7 @@ import { conv1d, repeatEach, toChannelsFirst, toTimeFirst } from "./layers";
 import { FEATURES } from "./text-encoder";
 import type { Module } from "./weights";
 
-export interface DecoderInputs {
+interface DecoderInputs {
   /** The text encoder's features for each 25 ms frame: [frames, 512]. */
   features: Value;
   /** As the prosody predictor gives them: [2 * frames]. */

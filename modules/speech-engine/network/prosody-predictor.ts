@@ -6,7 +6,7 @@ import type { Module } from "./weights";
 
 const WIDTH = 512;
 
-export interface Prosody {
+interface Prosody {
   /** For each 25 ms frame, the token that is being said: [frames]. */
   alignment: Value;
   /** In hertz, every 12.5 ms, and near zero where there is no voice: [2 * frames]. */

@@ -3,7 +3,7 @@ import { sharesOf, type Moments } from "./adain";
 import { TILE } from "./toom-cook";
 
 /** The steps of a signal in the generator. */
-export interface Timeline {
+interface Timeline {
   /** Each step's weight in the moments, as in `sharesOf`: [time]. */
   weights: Value;
   /** The most steps in a block, so that a block's work stays in the processor's cache. */

@@ -9,7 +9,7 @@ import { PLAN, type DECODE_INPUTS } from "./programs";
 import { restorePauses, thinSilence, type Thinning } from "./silence";
 import { applyTone } from "./tone";
 
-export interface Take {
+interface Take {
   voice: Voice;
   /** From `drawDelivery`. */
   delivery: Float32Array;
