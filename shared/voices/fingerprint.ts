@@ -46,15 +46,21 @@ export type Fingerprint = Record<keyof typeof FIELDS, Float32Array>;
 const ENTRIES = Object.entries(FIELDS) as [keyof Fingerprint, Field][];
 const CHECKSUM_AT = FINGERPRINT_BYTES - 4;
 
-/** Values are rounded, and held to their field's range. */
+/** A field's values as they are stored: rounded, and held to its range. */
+export function asStored(name: keyof Fingerprint, values: Float32Array): Float32Array {
+  const { unit, low, high } = FIELDS[name];
+  return values.map((value) => unit * Math.round(Math.min(high, Math.max(low, value)) / unit));
+}
+
 export function encodeFingerprint(fingerprint: Fingerprint): Uint8Array {
   const bytes = new Uint8Array(FINGERPRINT_BYTES);
   const view = new DataView(bytes.buffer);
   bytes.set(HEADER);
   let at = HEADER.length;
-  for (const [name, { count, bytes: size, unit, low, high }] of ENTRIES) {
+  for (const [name, { count, bytes: size, unit }] of ENTRIES) {
+    const values = asStored(name, fingerprint[name]);
     for (let i = 0; i < count; i++, at += size) {
-      const stored = Math.round(Math.min(high, Math.max(low, fingerprint[name][i])) / unit);
+      const stored = Math.round(values[i] / unit);
       if (size === 1) view.setInt8(at, stored);
       else view.setInt16(at, stored, true);
     }

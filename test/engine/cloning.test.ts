@@ -64,6 +64,17 @@ test("the clone has the speaker's pitch, and is nearer than the voice that it st
   expect(distance(after)).toBeLessThan(distance(stranger));
 });
 
+test("a fit that is cut short leaves the voice as fitted so far", async () => {
+  const [start, ...later] = new Set(reports.map((report) => report.draft).filter(Boolean));
+  const speaker = await hear(take);
+  const mismatch = async (draft) =>
+    (await align(run, (await hear(await speakAs(draft, SECOND))).measures, speaker.measures))
+      .mismatch;
+
+  expect(later.length).toBeGreaterThanOrEqual(2);
+  expect(await mismatch(later.at(-1))).toBeLessThan(await mismatch(start));
+});
+
 test("a clone says only what it is given, and repeats", async () => {
   const samples = await speakAs(fingerprint, "Good evening.");
   expect(samples.length / SAMPLE_RATE).toBeLessThan(1.8);
@@ -71,7 +82,7 @@ test("a clone says only what it is given, and repeats", async () => {
 });
 
 test("the same take fits the same way, and a cancel wipes it too", async () => {
-  // The second draft comes after the first round of the fit.
+  // The second draft comes some steps into the fit.
   const drafts = [...new Set(reports.map((report) => report.draft).filter(Boolean))];
   const again = new Set();
   const second = recordingOf(take);
@@ -106,6 +117,18 @@ test("alignment follows a speaker who repeats a line, and fits other words worse
   const inSecondLine = inSpeech.filter((frame) => frame > (0.45 * passage.speech.length) / 2);
   expect(inSecondLine.length / inSpeech.length).toBeGreaterThan(0.95);
   expect(repeated.mismatch).toBeLessThan(other.mismatch);
+});
+
+test("alignment keeps its place through pauses that the engine did not make", async () => {
+  const said = (await say(`${FIRST} ${SECOND}`, { key: "am_puck" })).samples;
+  const pause = new Float32Array(SAMPLE_RATE);
+  const second = (i) => take.subarray(i * SAMPLE_RATE, (i + 1) * SAMPLE_RATE);
+  const seconds = Array.from({ length: Math.ceil(take.length / SAMPLE_RATE) }, (_, i) => second(i));
+  const halting = (await hear(concatenate(seconds.flatMap((part) => [part, pause])))).measures;
+  const { path } = await align(run, halting, (await hear(said)).measures);
+
+  const inSpeech = [...path.filter((_, frame) => halting.speech[2 * frame] > 0.9)];
+  expect(inSpeech).toEqual(inSpeech.toSorted((a, b) => a - b));
 });
 
 test("silence is refused with a message, and so is a damaged fingerprint", async () => {

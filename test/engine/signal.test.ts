@@ -53,6 +53,21 @@ describe("a take", () => {
     },
   );
 
+  test.each([44_100, 48_000])("keeps its treble at %i Hz, and folds none down", async (rate) => {
+    // How much louder a low tone gets when a high one joins it.
+    const added = async (hertz) => {
+      const tone = (i, f) => Math.sin((2 * Math.PI * f * i) / rate);
+      const pair = buzz(5000, rate).map(
+        (hiss, i) =>
+          hiss + 0.1 * [0, tone(i, 1000), tone(i, 1000) + tone(i, hertz)][Math.floor(i / rate)],
+      );
+      const { samples } = await clean(run, { samples: pair, sampleRate: rate });
+      return rmsDb(samples.subarray(50_000, 70_000)) - rmsDb(samples.subarray(26_000, 46_000));
+    };
+    expect(await added(11_700)).toBeCloseTo(3, 1);
+    expect(await added(12_500)).toBeCloseTo(0, 2);
+  });
+
   test("loses its steady noise and its rumble", async () => {
     const noisy = buzz(150, 24_000, { noise: 0.01 }).map((x, i) => x + 0.05 * Math.sin(i / 200));
     const contrast = (x) => rmsDb(x.subarray(26_000, 46_000)) - rmsDb(x.subarray(2_000, 22_000));

@@ -15,16 +15,22 @@ const MOVES: Moves = {
     { by: 1, cost: 0 },
     { by: 2, cost: 0.12 },
   ],
-  jump: 2.5,
+  jump: 5,
 };
+
+/**
+ * The search leaves out the take's pauses, but for this many steps beside speech. Where the engine
+ * did not pause, the path would jump away to some silence, and come back at the wrong word.
+ */
+const PAUSE_MARGIN = 4;
 
 const ALIGN = defineProgram({
   name: "align",
-  inputs: { heard: "float32", said: "float32" },
+  inputs: { heard: "float32", frames: "int32", said: "float32" },
   outputs: TRELLIS_OUTPUTS,
   build(inputs) {
     const width = 2 * SOUND_FEATURES;
-    const heard = inputs.heard.reshape([-1, width]);
+    const heard = inputs.heard.reshape([-1, width]).gather(inputs.frames);
     const said = inputs.said.reshape([-1, width]).transpose(1, 0);
     const squared = heard.square().sum(1).add(said.square().sum(0)).sub(heard.matMul(said).mul(2));
     return trellis(squared.div(width).apply("Relu").apply("Sqrt"), MOVES);
@@ -41,7 +47,7 @@ export interface Alignment {
 }
 
 export async function align(run: RunProgram, take: Measures, said: Measures): Promise<Alignment> {
-  const path = cheapestPath(await run(ALIGN, { heard: take.features, said: said.features }), MOVES);
+  const path = await findPath(run, take, said);
   const [heard, own] = [take, said].map(({ features }) => rowsOf(features, 2 * SOUND_FEATURES));
   const spoken = [...path.keys()].filter((frame) => frame > 0 && take.speech[2 * frame] > 0.9);
   const distances = spoken.map((frame) =>
@@ -56,4 +62,17 @@ export async function align(run: RunProgram, take: Measures, said: Measures): Pr
     mismatch: sum(distances) / distances.length,
     pace: near.length > 0 ? sum(near) / near.length : 1,
   };
+}
+
+async function findPath(run: RunProgram, take: Measures, said: Measures): Promise<Int32Array> {
+  const silent = said.levels.indexOf(Math.min(...said.levels)) >> 1;
+  const path = new Int32Array(take.speech.length / 2).fill(silent);
+  const frames = Int32Array.from(path.keys()).filter((frame) =>
+    take.speech
+      .subarray(Math.max(0, 2 * frame - PAUSE_MARGIN), 2 * (frame + 1) + PAUSE_MARGIN)
+      .some((share) => share > 0.5),
+  );
+  const searched = await run(ALIGN, { heard: take.features, frames, said: said.features });
+  cheapestPath(searched, MOVES).forEach((place, i) => (path[frames[i]] = place));
+  return path;
 }

@@ -10,10 +10,9 @@ import { binFrequencies, filtered, powerOf, ramp, spectrumOf } from "../signal/s
 
 /** Resampling works in blocks of 40 ms, which is a whole number of samples at every common rate. */
 const BLOCKS_A_SECOND = 25;
-const SINC_REACH = 48;
 
-/** The share of the lower rate's bandwidth that resampling lets through. */
-export const PASSBAND = 0.95;
+/** In samples. It is long so that the cut is steep, and the treble comes through to the very top. */
+const SINC_REACH = 192;
 
 /** In hertz. Below this lie hum and handling noise, often louder than the speech. */
 export const LOWEST_SPEECH = 60;
@@ -23,7 +22,7 @@ const NOISE_SHARE = 0.1;
 
 /** How far the Wiener filter trusts the step before. A long memory keeps noise from twittering. */
 const MEMORY = 0.96;
-const LOWEST_GAIN = 0.1;
+const LOWEST_GAIN = 0.03;
 
 const CLEAN = defineProgram({
   name: "clean",
@@ -68,7 +67,7 @@ function resample(samples: Value, blockSize: Value): Value {
   const distance = reads.cast("float32").reshape([-1, 1]).sub(places).apply("Abs");
   const angle = distance
     .div(stride.apply("Max", [1]))
-    .mul(PASSBAND * Math.PI)
+    .mul(Math.PI)
     .add(1e-6);
   const hann = distance
     .apply("Min", [SINC_REACH])

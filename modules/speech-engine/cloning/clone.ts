@@ -1,19 +1,21 @@
 import type { CloneProgress, Recording, TextChunk } from "@shared/speech/synth";
-import { CLONE_ACCENT, decodeFingerprint, encodeFingerprint } from "@shared/voices/fingerprint";
+import {
+  asStored,
+  CLONE_ACCENT,
+  decodeFingerprint,
+  encodeFingerprint,
+} from "@shared/voices/fingerprint";
 
-import { createRandom } from "../random";
-import { DECIBELS_PER_LOG } from "../signal/mel";
-import { summarisePitch } from "../speaking/pitch";
 import type { Workshop } from "../speaking/speak";
 import { untonedVoice, type Untoned } from "../voices/cloned-voice";
 import type { SoundAtlas } from "../voices/sound-atlas";
-import { align, type Alignment } from "./align";
-import { compare, toneTable } from "./compare";
+import { align } from "./align";
 import { Fit, stepsFor } from "./fit";
-import { lessonsFrom } from "./lessons";
-import { rehearse, type Rehearsal } from "./rehearsal";
+import { inSpeakersManner } from "./manner";
+import { rehearse, type Attempt } from "./rehearsal";
 import { forget, listenTo, type Speaker } from "./speaker";
 import { startingVoice } from "./start";
+import { plainToneTable, toneTable } from "./tone-table";
 
 export interface CloningWorkshop extends Workshop {
   atlas: SoundAtlas;
@@ -21,19 +23,12 @@ export interface CloningWorkshop extends Workshop {
   release(): Promise<void>;
 }
 
-/** A voice, its reading of the passage, and how that lines up with the take. */
-interface Attempt {
-  voice: Untoned;
-  rehearsal: Rehearsal;
-  alignment: Alignment;
-}
-
-/** After this share of the steps the passage is aligned again, by a voice that is now nearer. */
-const FIRST_ROUND = 0.3;
-
-/** For progress: a reading before each round and one after the last, and what one costs. */
-const READINGS = 3;
+/** For progress: a reading before the fit and one after it, and what one costs. */
+const READINGS = 2;
 const STEPS_IN_READING = 10;
+
+/** The draft is renewed after this many steps of the fit, and again each time. */
+const STEPS_IN_DRAFT = 12;
 
 /** Analysis by synthesis: the engine says the passage too, and is changed until it sounds alike. */
 export async function cloneVoice(
@@ -60,12 +55,12 @@ async function fitTo(
   const pieces: number[][] = [];
   for (const { text } of passage) pieces.push(...(await reader.read(text, CLONE_ACCENT)).pieces);
 
-  const steps = stepsFor(speaker);
+  const work = stepsFor(speaker) + READINGS * STEPS_IN_READING;
   let draft: Uint8Array | null = null;
   let done = 0;
   function advance(by: number): void {
     done += by;
-    onProgress({ progress: Math.min(1, done / (steps + READINGS * STEPS_IN_READING)), draft });
+    onProgress({ progress: Math.min(1, done / work), draft });
   }
 
   async function attempt(voice: Untoned): Promise<Attempt> {
@@ -75,46 +70,32 @@ async function fitTo(
     return { voice, rehearsal, alignment: await align(run, speaker.measures, rehearsal.measures) };
   }
 
-  function fingerprintOf(voice: Untoned, { measures }: Rehearsal): Uint8Array {
+  function fingerprintOf(voice: Untoned, { rehearsal: { measures } }: Attempt): Uint8Array {
     return encodeFingerprint({ ...voice, norm: measures.norm, tone: toneTable(speaker, measures) });
   }
 
   const first = await attempt(startingVoice(pack, atlas, speaker));
-  const unfitted = (draft = fingerprintOf(inSpeakersManner(speaker, first), first.rehearsal));
+  const start = await inSpeakersManner(run, speaker, first);
+  const unfitted = (draft = fingerprintOf(start, first));
 
-  const { spectra, rms } = first.rehearsal.measures;
-  const loudness = 2 * DECIBELS_PER_LOG * Math.log(rms[0]);
-  const colour = compare(speaker, spectra).overall.map((gain) => gain - loudness);
-  const fit = new Fit(steps, pack, speaker, first.voice.timbre, colour);
-  const random = createRandom(0);
-
-  let latest = first;
-  for (const until of [FIRST_ROUND * steps, steps]) {
-    const nextLesson = lessonsFrom(speaker, latest.rehearsal, latest.alignment.path, random);
-    await release();
-    while (fit.done < until) {
-      await fit.step(run, nextLesson());
-      advance(1);
+  await release();
+  const fit = new Fit(pack, speaker, first);
+  while (!fit.finished) {
+    await fit.step(run);
+    if (fit.done % STEPS_IN_DRAFT === 0) {
+      // A whole table would take another reading. The colour is at hand, and does most of its work.
+      const { norm } = first.rehearsal.measures;
+      const tone = plainToneTable(speaker, fit.colour);
+      const soFar = encodeFingerprint({ ...start, timbre: fit.timbre, norm, tone });
+      if (decodeFingerprint(soFar)) draft = soFar;
     }
-    await release();
-
-    // Heard as it will be stored: rounded, and within the fingerprint's bounds.
-    const voice = { ...inSpeakersManner(speaker, latest), timbre: fit.timbre };
-    const stored = decodeFingerprint(fingerprintOf(voice, latest.rehearsal));
-    if (!stored) return unfitted;
-    latest = await attempt(stored);
-    draft = fingerprintOf(stored, latest.rehearsal);
+    advance(1);
   }
-  // A fit that has left the voice further from the speaker is not kept.
-  return latest.alignment.mismatch < first.alignment.mismatch ? draft : unfitted;
-}
+  await release();
 
-/** The attempt's voice, at the speaker's pace and with their range of pitch. */
-function inSpeakersManner({ melody }: Speaker, { voice, rehearsal, alignment }: Attempt): Untoned {
-  const widening = melody.spread / (summarisePitch(rehearsal.pitch)?.spread || melody.spread);
-  return {
-    ...voice,
-    speed: voice.speed.map((speed) => speed * alignment.pace),
-    pitchRange: voice.pitchRange.map((range) => range * (widening || 1)),
-  };
+  const last = await attempt({ ...start, timbre: asStored("timbre", fit.timbre) });
+  const fitted = fingerprintOf(last.voice, last);
+  // A fit that has left the voice further from the speaker, or out of bounds, is not kept.
+  const isNearer = last.alignment.mismatch < first.alignment.mismatch;
+  return isNearer && decodeFingerprint(fitted) ? fitted : unfitted;
 }

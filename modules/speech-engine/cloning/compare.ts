@@ -1,7 +1,6 @@
 import { TONE_BANDS } from "@shared/voices/fingerprint";
 
-import { clamp, rowsOf, sum, weightedMean } from "../vectors";
-import type { Measures } from "./measure";
+import { rowsOf, sum, weightedMean } from "../vectors";
 import type { Speaker } from "./speaker";
 
 export interface Difference {
@@ -13,10 +12,14 @@ export interface Difference {
   distance: number;
 }
 
-/** `spectra` are a voice's, as `measure` gives them. */
-export function compare({ measures, bands }: Speaker, spectra: Float32Array): Difference {
+/** `levels` are a voice's `spectra` or `strengths`, as `measure` gives them. */
+export function compare(
+  { measures, bands }: Speaker,
+  levels: Float32Array,
+  kind: "spectra" | "strengths" = "spectra",
+): Difference {
   const rows = rowsOf(
-    measures.spectra.map((level, i) => level - spectra[i]),
+    measures[kind].map((level, i) => level - levels[i]),
     TONE_BANDS,
   );
   const overall = weightedMean(rows, measures.counts);
@@ -27,31 +30,4 @@ export function compare({ measures, bands }: Speaker, spectra: Float32Array): Di
   );
   const distance = sum(sizes.subarray(bands.low, bands.high)) / (bands.high - bands.low);
   return { overall, byClass, distance };
-}
-
-/** A class's own difference counts for half when each side has this many steps of it. */
-const TRUST_STEPS = 2;
-
-/** Soft classes and overlapping windows wash out some of the contrast between the table's rows. */
-const CONTRAST = 1.6;
-
-/** In decibels. */
-const GAINS = { lowest: -24, highest: 18 };
-
-/** The gains that take a voice's sounds to the speaker's. */
-export function toneTable(speaker: Speaker, voice: Measures): Float32Array {
-  const { overall, byClass } = compare(speaker, voice.spectra);
-  const { low, high } = speaker.bands;
-  const rows = byClass.map((row, c) => {
-    const steps = 2 / (1 / speaker.measures.counts[c] + 1 / voice.counts[c]);
-    const trust = steps / (steps + TRUST_STEPS);
-    const gains = row.map((level, b) =>
-      clamp(overall[b] + CONTRAST * trust * level, GAINS.lowest, GAINS.highest),
-    );
-    // Outside the recording's bands nothing is known. A cut goes on there, and a boost does not.
-    return gains.map((gain, b) =>
-      b >= low && b < high ? gain : Math.min(0, gains[clamp(b, low, high - 1)]),
-    );
-  });
-  return Float32Array.from(rows.flatMap((row) => [...row]));
 }

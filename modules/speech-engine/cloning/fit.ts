@@ -5,14 +5,18 @@ import { gradientOf } from "../graph/gradients";
 import { defineProgram, type RunProgram } from "../graph/program";
 import { STEP_SAMPLES } from "../network/source-module";
 import { OFFSETS_START, TIMBRE_SIZE } from "../network/timbre";
-import { DECIBELS_PER_LOG, melPower, toDecibels } from "../signal/mel";
+import { createRandom } from "../random";
+import { DECIBELS_PER_LOG, melPower } from "../signal/mel";
 import { powerOf, spectrumOf } from "../signal/spectrum";
 import { decode, DECODE_INPUTS } from "../speaking/programs";
 import { clamp, evenMean, sum } from "../vectors";
 import { STYLE_SIZE } from "../voices/voice";
 import { PACKED_VOICES, type VoicePack } from "../voices/voice-pack";
+import { compare } from "./compare";
+import { lessonsFrom, type Lesson } from "./lessons";
+import { LOSS_INPUTS, spectralLoss } from "./loss";
+import type { Attempt } from "./rehearsal";
 import type { Speaker } from "./speaker";
-import type { Lesson } from "./lessons";
 import { START_TOKENS } from "./start";
 
 /** A short take is learnt sooner, and more steps would only learn it by heart. */
@@ -22,40 +26,33 @@ const STEPS = { fewest: 30, most: 64, forEachSecond: 5 };
  * Adam's step: for a style, as a share of the spread between voices; for an offset, as it is.
  * Longer steps gain little likeness and make the voice rough.
  */
-const STYLE_RATE = 0.13;
+const STYLE_RATE = 0.16;
 const OFFSET_RATE = 0.04;
 const MOMENTUM = 0.8;
 const SIZE_MEMORY = 0.99;
 
 /** How fast the colour follows the error, and over how many bands it is smoothed. */
 const COLOUR_RATE = 0.3;
-const COLOUR_WIDTH = 4;
+const COLOUR_WIDTH = 1;
 
-/** What the take's noise hid asks nothing of the voice, and nor does what lies 60 dB down. */
-const NOISE_FLOOR_SHARE = 0.5;
+/**
+ * What the take's noise hid asks nothing of the voice, and nor does what lies 60 dB down. The floor
+ * lies above the noise, because cleaning also weakens the speech that is near it.
+ */
+const FLOOR_OVER_NOISE = 2;
 const LEAST_FLOOR = 0.01;
 
 const FIT = defineProgram({
   name: "fit",
   heavy: true,
-  inputs: {
-    ...DECODE_INPUTS,
-    target: "float32",
-    shares: "float32",
-    colour: "float32",
-    floor: "float32",
-    heard: "float32",
-  },
+  inputs: { ...DECODE_INPUTS, ...LOSS_INPUTS },
   outputs: { gradient: "float32", bias: "float32" },
-  async build({ target, shares, colour, floor, heard, ...feed }) {
-    const own = melPower(powerOf(spectrumOf(await decode(feed))));
-    const coloured = own.mul(colour.div(DECIBELS_PER_LOG).apply("Exp"));
-    const wanted = toDecibels(target.reshape([-1, TONE_BANDS]).add(floor));
-    const error = toDecibels(coloured.add(floor))
-      .sub(wanted)
-      .mul(heard)
-      .mul(shares.reshape([-1, 1]));
-    return { gradient: await gradientOf(error.apply("Abs"), feed.timbre), bias: error.sum(0) };
+  async build(inputs) {
+    const { loss, bias } = spectralLoss(
+      melPower(powerOf(spectrumOf(await decode(inputs)))),
+      inputs,
+    );
+    return { gradient: await gradientOf(loss, inputs.timbre), bias };
   },
 });
 
@@ -67,32 +64,43 @@ export function stepsFor({ measures }: Speaker): number {
 /** Gradient descent through the decoder, until its log-mel spectra are near the speaker's. */
 export class Fit {
   done = 0;
+  timbre: Float32Array;
+  /**
+   * The microphone's and the room's gain in each band, in decibels. It is followed and taken out of
+   * the error, so that the network is not bent to do what a filter does better.
+   */
+  colour: Float32Array;
+  private readonly steps: number;
+  private readonly nextLesson: () => Lesson;
+  /** In decibels, from the decoder's level to the take's. */
+  private readonly gain: number;
   private readonly heard: Float32Array;
   private readonly floor: Float32Array;
   private readonly rates: Float32Array;
   private readonly direction = new Float32Array(TIMBRE_SIZE);
   private readonly size = new Float32Array(TIMBRE_SIZE);
 
-  /**
-   * `colour` is the microphone's and the room's gain in each band, in decibels. It is followed and
-   * taken out of the error, so that the network is not bent to do what a filter does better.
-   */
-  constructor(
-    private readonly steps: number,
-    pack: VoicePack,
-    { bands, noise }: Speaker,
-    public timbre: Float32Array,
-    private colour: Float32Array,
-  ) {
-    this.heard = new Float32Array(TONE_BANDS).fill(1, bands.low, bands.high);
-    this.floor = noise.map((power) => NOISE_FLOOR_SHARE * power + LEAST_FLOOR);
+  constructor(pack: VoicePack, speaker: Speaker, { voice, rehearsal, alignment }: Attempt) {
+    const { spectra, rms } = rehearsal.measures;
+    this.steps = stepsFor(speaker);
+    this.nextLesson = lessonsFrom(speaker, rehearsal, alignment.path, createRandom(0));
+    this.gain = -2 * DECIBELS_PER_LOG * Math.log(rms[0]);
+    this.heard = new Float32Array(TONE_BANDS).fill(1, speaker.bands.low, speaker.bands.high);
+    this.floor = speaker.noise.map((power) => FLOOR_OVER_NOISE * power + LEAST_FLOOR);
     this.rates = learningRates(pack);
-    this.colour = smooth(colour, this.heard);
+    this.timbre = voice.timbre;
+    this.colour = smooth(compare(speaker, spectra).overall, this.heard);
   }
 
-  async step(run: RunProgram, lesson: Lesson): Promise<void> {
-    const { timbre, colour, floor, heard, direction, size, rates } = this;
-    const { gradient, bias } = await run(FIT, { ...lesson, timbre, colour, floor, heard });
+  get finished(): boolean {
+    return this.done >= this.steps;
+  }
+
+  async step(run: RunProgram): Promise<void> {
+    const { timbre, floor, heard, direction, size, rates } = this;
+    const colour = this.colour.map((gain) => gain + this.gain);
+    const feed = { ...this.nextLesson(), timbre, colour, floor, heard };
+    const { gradient, bias } = await run(FIT, feed);
     const easing = Math.min(1, 2 * (1 - this.done / this.steps));
     const step = ++this.done;
     const unbiased = Math.sqrt(1 - SIZE_MEMORY ** step) / (1 - MOMENTUM ** step);
@@ -102,7 +110,7 @@ export class Fit {
       return value - (easing * unbiased * rates[i] * direction[i]) / (Math.sqrt(size[i]) + 1e-12);
     });
     const drift = smooth(bias, heard);
-    this.colour = colour.map((gain, band) => gain - COLOUR_RATE * drift[band]);
+    this.colour = this.colour.map((gain, band) => gain - COLOUR_RATE * drift[band]);
   }
 }
 

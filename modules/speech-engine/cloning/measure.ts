@@ -32,6 +32,8 @@ const OUTPUTS = {
   /** For each sound class: how many steps belong to it, and their mean level in each band. */
   counts: "float32",
   spectra: "float32",
+  /** The levels of their mean amplitudes, in which faint steps, where noise misleads, count less. */
+  strengths: "float32",
 } as const;
 
 export type Measures = PortData<typeof OUTPUTS>;
@@ -53,10 +55,12 @@ const MEASURE = defineProgram({
     const bands = melPower(power);
     const members = memberships(features, mixture).mul(speech).transpose(1, 0);
     const counts = members.sum(1);
-    const envelopes = toDecibels(melPower(blur(power)).add(BAND_FLOOR));
-    const spectra = members.matMul(envelopes).div(counts.add(1e-6));
+    const byClass = (values: Value): Value => members.matMul(values).div(counts.add(1e-6));
+    const envelopes = melPower(blur(power)).add(BAND_FLOOR);
+    const spectra = byClass(toDecibels(envelopes));
+    const strengths = toDecibels(byClass(envelopes.apply("Sqrt")).square().add(BAND_FLOOR));
     const levels = toDecibels(speechPower(power).add(1e-6));
-    return { rms, levels, speech, features, bands, norm, counts, spectra };
+    return { rms, levels, speech, features, bands, norm, counts, spectra, strengths };
   },
 });
 

@@ -1,10 +1,12 @@
 import type { RunProgram } from "../graph/program";
 import { FEATURES } from "../network/text-encoder";
 import { createRandom } from "../random";
-import { DECODE } from "../speaking/programs";
+import { decodePhrases } from "../speaking/phrases";
 import { planUtterance } from "../speaking/utter";
 import { concatenate, rowsOf } from "../vectors";
+import type { Untoned } from "../voices/cloned-voice";
 import { STYLE_SIZE, type Voice } from "../voices/voice";
+import type { Alignment } from "./align";
 import { measure, type Measures } from "./measure";
 
 /** The engine's own reading of the passage, with what the decoder was given for it. */
@@ -14,7 +16,15 @@ export interface Rehearsal {
   /** For each step. */
   pitch: Float32Array;
   energy: Float32Array;
+  samples: Float32Array;
   measures: Measures;
+}
+
+/** A voice, its reading of the passage, and how that lines up with the take. */
+export interface Attempt {
+  voice: Untoned;
+  rehearsal: Rehearsal;
+  alignment: Alignment;
 }
 
 export async function rehearse(
@@ -27,8 +37,8 @@ export async function rehearse(
   const take = { voice, delivery: new Float32Array(STYLE_SIZE), random: createRandom(0) };
   const said = [];
   for (const tokens of pieces) {
-    const { feed } = await planUtterance(run, tokens, take);
-    said.push({ ...feed, ...(await run(DECODE, feed)) });
+    const { feed, thinning } = await planUtterance(run, tokens, take);
+    said.push({ ...feed, samples: await decodePhrases(run, feed, thinning.heard) });
     onPiece();
   }
   const samples = concatenate(said.map((piece) => piece.samples));
@@ -39,6 +49,7 @@ export async function rehearse(
     }),
     pitch: concatenate(said.map(({ pitch }) => pitch)),
     energy: concatenate(said.map(({ energy }) => energy)),
+    samples,
     measures: await measure(run, samples, mixture),
   };
 }

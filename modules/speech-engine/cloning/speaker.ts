@@ -6,7 +6,7 @@ import type { RunProgram } from "../graph/program";
 import { bandCentre } from "../signal/mel";
 import { summarisePitch, type PitchSummary } from "../speaking/pitch";
 import { rowsOf } from "../vectors";
-import { clean, LOWEST_SPEECH, PASSBAND } from "./clean";
+import { clean, LOWEST_SPEECH } from "./clean";
 import { measure, type Measures } from "./measure";
 import { trackPitch } from "./track-pitch";
 
@@ -21,6 +21,9 @@ export interface Speaker {
   /** The bands that the microphone gave: `low` up to, but without, `high`. */
   bands: { low: number; high: number };
 }
+
+/** The share of a sample rate's bandwidth that a recorder lets through. */
+const PASSBAND = 0.95;
 
 /** A band in which no kind of sound comes within this many decibels of the strongest is empty. */
 const EMPTY_BELOW = 58;

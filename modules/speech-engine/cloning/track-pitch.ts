@@ -1,5 +1,6 @@
 import { defineProgram, type RunProgram } from "../graph/program";
 import { STEP_SAMPLES } from "../network/source-module";
+import { speechRms } from "../signal/loudness";
 import { speechShare } from "../signal/sound-classes";
 import { binFrequencies, powerOf, ramp, spectrumOf, type Resolution } from "../signal/spectrum";
 import { cheapestPath, trellis, TRELLIS_OUTPUTS, type Moves } from "../signal/viterbi";
@@ -25,7 +26,8 @@ const PITCH = defineProgram({
   inputs: { samples: "float32" },
   outputs: { scores: "float32", ...TRELLIS_OUTPUTS },
   build({ samples }, graph) {
-    const steps = samples.reshape([-1, STEP_SAMPLES]);
+    const raw = samples.reshape([-1, STEP_SAMPLES]);
+    const steps = raw.div(speechRms(raw));
     // After Camacho's SWIPE: a comb with teeth at a candidate's harmonics and notches between them,
     // on the root of the magnitudes. Half the pitch then scores low, as does double.
     const frequencies = binFrequencies(graph, RESOLUTION);
@@ -49,7 +51,7 @@ const PITCH = defineProgram({
   },
 });
 
-/** The pitch of a clean take in hertz for each step, and 0 where there is no voice. */
+/** The pitch of clean speech in hertz for each step, and 0 where there is no voice. */
 export async function trackPitch(run: RunProgram, samples: Float32Array): Promise<Float32Array> {
   const { scores, ...searched } = await run(PITCH, { samples });
   return Float32Array.from(cheapestPath(searched, MOVES), (candidate, step) =>

@@ -1,10 +1,11 @@
 /** In hertz. The predictor passes through lower values on its way to and from no voice at all. */
 const LOWEST_VOICE = 50;
 
+/** In hertz: the pitches that have 15%, half and 85% of the steps below them. */
 export interface PitchSummary {
+  low: number;
   median: number;
-  /** The logarithm of the ratio between the pitches that have 15% and 85% of the steps below them. */
-  spread: number;
+  high: number;
 }
 
 /** Over the voiced steps. Null where there are none. */
@@ -12,7 +13,7 @@ export function summarisePitch(pitch: Float32Array): PitchSummary | null {
   const voiced = pitch.filter((hertz) => hertz > LOWEST_VOICE).sort();
   const above = (share: number): number => voiced[Math.floor(voiced.length * share)];
   if (voiced.length === 0) return null;
-  return { median: above(0.5), spread: Math.log(above(0.85) / above(0.15)) };
+  return { low: above(0.15), median: above(0.5), high: above(0.85) };
 }
 
 /**
