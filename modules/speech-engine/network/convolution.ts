@@ -15,7 +15,7 @@ interface Filter extends FilterShape {
  * `filter * activation(input) + residual`, padded with zeros to the same length, and its moments.
  * The generator spends four fifths of its time here, so this is where the arithmetic is bent:
  *
- * - Toom-Cook. Twelve outputs of an 11-tap filter take 24 products for each pair of channels, and
+ * - Toom-Cook. Twelve outputs of an 11-tap filter take 23 products for each pair of channels, and
  *   not 132. Inputs and taps are evaluated as polynomials at a few points, multiplied there, and
  *   interpolated back. Each of the three steps is one matrix product, and the result is exact but
  *   for rounding.

@@ -20,14 +20,14 @@ interface ToomCook {
 }
 
 /**
- * Where the polynomials are evaluated, chosen so that float32 keeps about five digits. Each of
+ * Where the polynomials are evaluated, chosen so that float32 keeps about four digits. Each of
  * `mirrored` stands for a, -a, 1/a and -1/a. An angle, in degrees, is a pair of conjugate points on
  * the unit circle, which costs three real products.
  */
 const POINTS: Record<number, { real: number[]; mirrored: number[]; angles: number[] }> = {
   3: { real: [1, -1], mirrored: [0.16, 0.47, 0.75], angles: [] },
-  7: { real: [0, Infinity, 1, -1], mirrored: [0.3, 0.57, 0.8], angles: [90] },
-  11: { real: [1, -1], mirrored: [0.14, 0.41, 0.64, 0.83], angles: [74, 106] },
+  7: { real: [1, -1], mirrored: [0.13, 0.37, 0.6, 0.81], angles: [] },
+  11: { real: [0, Infinity, 1, -1], mirrored: [0.24, 0.46, 0.67, 0.84], angles: [90] },
 };
 
 const known = new Map<number, ToomCook>();
