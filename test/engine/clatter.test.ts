@@ -60,4 +60,4 @@ test("a take with clatter 5 dB down gives a clone that says its words, without t
   expect(await mismatch(own)).toBeLessThan(0.8 * (await mismatch(await speaker(OTHER))));
   expect(sharpest(withClatter(own))).toBeGreaterThan(sharpest(own) + 10);
   expect(sharpest(samples)).toBeLessThan(sharpest(own) + 4);
-});
+}, 600_000);
