@@ -4,6 +4,7 @@ import { createMutex } from "@shared/mutex";
 
 import { encodeProgram, type PortData, type Ports, type Program } from "./graph/program";
 import type { EngineHost, Runtime } from "./host";
+import { pause } from "./pause";
 
 interface OpenProgram {
   runtime: Runtime;
@@ -48,6 +49,7 @@ export class Sessions {
   private async load(program: Program): Promise<OpenProgram> {
     const start = performance.now();
     const runtime = await this.host.loadRuntime();
+    await pause();
     const graph = this.graphs.get(program) ?? (await encodeProgram(program));
     this.graphs.set(program, graph);
     const session = await runtime.openSession(program.name, graph, {

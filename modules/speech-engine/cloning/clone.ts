@@ -74,7 +74,7 @@ async function fitTo(
     return encodeFingerprint({ ...voice, norm: measures.norm, tone: toneTable(speaker, measures) });
   }
 
-  const first = await attempt(startingVoice(pack, atlas, speaker));
+  const first = await attempt(await startingVoice(pack, atlas, speaker));
   const start = await inSpeakersManner(run, speaker, first);
   const unfitted = (draft = fingerprintOf(start, first));
 

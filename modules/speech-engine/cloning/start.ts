@@ -1,4 +1,5 @@
 import { uniformTimbre } from "../network/timbre";
+import { pause } from "../pause";
 import { evenMean, sum } from "../vectors";
 import type { Untoned } from "../voices/cloned-voice";
 import type { SoundAtlas } from "../voices/sound-atlas";
@@ -20,17 +21,22 @@ const COLOUR_COST = 0.1;
 const hasPlainProsody = (key: string): boolean => key.startsWith("a") && !/nicole|santa/.test(key);
 
 /** A blend of the model's voices that are nearest to the speaker, at the speaker's pitch. */
-export function startingVoice(pack: VoicePack, atlas: SoundAtlas, speaker: Speaker): Untoned {
+export async function startingVoice(
+  pack: VoicePack,
+  atlas: SoundAtlas,
+  speaker: Speaker,
+): Promise<Untoned> {
   const pitch = speaker.melody.median;
   const { low, high } = speaker.bands;
-  const ranked = PACKED_VOICES.map((key, i) => {
+  const costs = [];
+  for (const [i, key] of PACKED_VOICES.entries()) {
+    await pause();
     const { overall, distance } = compare(speaker, atlas.spectra[i]);
     const colour = sum(overall.subarray(low, high).map(Math.abs)) / (high - low);
     const octaves = Math.abs(Math.log2(pack.medianPitch(key) / pitch));
-    return { key, cost: distance + COLOUR_COST * colour + OCTAVE_COST * octaves };
-  })
-    .sort((a, b) => a.cost - b.cost)
-    .map(({ key }) => key);
+    costs.push({ key, cost: distance + COLOUR_COST * colour + OCTAVE_COST * octaves });
+  }
+  const ranked = costs.sort((a, b) => a.cost - b.cost).map(({ key }) => key);
 
   const timbres = ranked.slice(0, TIMBRES).map((key) => pack.style(key, START_TOKENS).timbre);
   const prosodies = ranked.filter(hasPlainProsody).slice(0, PROSODIES);

@@ -1,3 +1,4 @@
+import { pause } from "../pause";
 import type { Attributes } from "./graph";
 import { END, type Derivation, type Value } from "./value";
 
@@ -95,7 +96,7 @@ function derivationOf(y: Value): Derivation {
 
 /** The gradient of the sum of `loss` with respect to `parameter`. */
 export async function gradientOf(loss: Value, parameter: Value): Promise<Value> {
-  await loss.graph.pause();
+  await pause();
   // Only values that depend on the parameter are listed, each after those it is made from.
   const path: [Value, Derivation][] = [];
   const depends = new Map([[parameter, true]]);
@@ -111,7 +112,7 @@ export async function gradientOf(loss: Value, parameter: Value): Promise<Value> 
 
   const gradients = new Map([[loss, zerosLike(loss).add(1)]]);
   for (const [value, derivation] of path.reverse()) {
-    await loss.graph.pause();
+    await pause();
     for (const [input, backward] of derivation) {
       const part = backward(gradients.get(value)!);
       gradients.set(input, gradients.get(input)?.add(part) ?? part);

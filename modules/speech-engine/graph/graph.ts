@@ -1,4 +1,4 @@
-import { createPause } from "../pause";
+import { pause } from "../pause";
 import {
   encodeModel,
   type Attribute,
@@ -25,8 +25,6 @@ const ARRAYS = { float32: Float32Array, int32: Int32Array, bool: Uint8Array } as
 
 /** An ONNX graph under construction. Layers add to it through the methods of `Value`. */
 export class Graph {
-  /** To be awaited between the parts of a large graph, outside any loop's body. */
-  readonly pause = createPause();
   private readonly scopes: Scope[] = [newScope()];
   private count = 0;
 
@@ -127,8 +125,8 @@ export class Graph {
   }
 
   async encode(): Promise<Uint8Array> {
-    await this.pause();
-    return encodeModel(prune(this.scopes[0].proto), this.pause);
+    await pause();
+    return encodeModel(prune(this.scopes[0].proto));
   }
 
   private newName(): string {

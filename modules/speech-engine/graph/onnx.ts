@@ -1,6 +1,6 @@
 import { PbfWriter } from "pbf";
 
-import type { Pause } from "../pause";
+import { pause } from "../pause";
 
 /** The few ONNX messages that our graphs need. Field numbers are those of onnx.proto. */
 
@@ -49,7 +49,7 @@ const RUNTIME_OPERATORS = ["FusedMatMul"];
 
 const NODES_AT_ONCE = 200;
 
-export async function encodeModel(graph: GraphProto, pause: Pause): Promise<Uint8Array> {
+export async function encodeModel(graph: GraphProto): Promise<Uint8Array> {
   const out = new PbfWriter();
   out.writeVarintField(1, IR_VERSION);
   // A reader merges the parts of a message that is written more than once.

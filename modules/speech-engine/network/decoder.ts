@@ -1,4 +1,5 @@
 import type { Value } from "../graph/value";
+import { pause } from "../pause";
 import type { Styling } from "./adain";
 import { adainResBlock } from "./adain-res-block";
 import { generator } from "./generator";
@@ -21,7 +22,7 @@ interface DecoderInputs {
 
 /** The reference's Decoder. The result is [2 * frames, 300] samples. */
 export async function decoder(module: Module, inputs: DecoderInputs): Promise<Value> {
-  await module.graph.pause();
+  await pause();
   const { timbre, weights } = inputs;
   const features = toChannelsFirst(inputs.features, FEATURES);
   const pitch = conv1d(module.at("F0_conv"), inputs.pitch.reshape([1, 1, -1]), 2);

@@ -1,4 +1,5 @@
 import type { Value } from "../graph/value";
+import { pause } from "../pause";
 import { adaIn, applyAffine, type Styling } from "./adain";
 import { convolution } from "./convolution";
 import { snake, SNAKE_UNITS } from "./snake";
@@ -34,7 +35,7 @@ export async function snakeResBlock(
   };
   let x = input;
   for (const i of DILATIONS.keys()) {
-    await module.graph.pause();
+    await pause();
     x = layer(2, i, layer(1, i, x), x);
   }
   return x;
