@@ -44,7 +44,7 @@ const CLEAN = defineProgram({
   },
 });
 
-export interface CleanTake {
+interface CleanTake {
   /** At 24 kHz, in whole frames, with a speech RMS of 1. */
   samples: Float32Array;
   /** The power of the noise that was taken out, in each band of the tone scale. */

@@ -17,7 +17,7 @@ import { forget, listenTo, type Speaker } from "./speaker";
 import { startingVoice } from "./start";
 import { plainToneTable, toneTable } from "./tone-table";
 
-export interface CloningWorkshop extends Workshop {
+interface CloningWorkshop extends Workshop {
   atlas: SoundAtlas;
   /** Frees the programs that are loaded, so that the fit and synthesis are never in memory at once. */
   release(): Promise<void>;

@@ -3,7 +3,7 @@ import { TONE_BANDS } from "@shared/voices/fingerprint";
 import { rowsOf, sum, weightedMean } from "../vectors";
 import type { Speaker } from "./speaker";
 
-export interface Difference {
+interface Difference {
   /** The speaker's level less the voice's over all speech, in each band. */
   overall: Float32Array;
   /** The same for each sound class, less `overall`. */

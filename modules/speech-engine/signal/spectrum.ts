@@ -18,7 +18,7 @@ export interface Resolution {
 /** 37.5 ms, and all frequencies. Three of these windows overlap evenly, so it can be inverted. */
 const FULL: Resolution = { span: 3, period: 900, bins: 451 };
 
-export interface Spectrum {
+interface Spectrum {
   real: Value;
   imaginary: Value;
 }
