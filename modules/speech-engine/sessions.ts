@@ -59,6 +59,7 @@ export class Sessions {
       // Shapes differ from run to run, so a planned layout would only hold memory.
       enableMemPattern: false,
       // Each program has its own threads, which would go on spinning into the next program's run.
+      // The phone's binding does not pass this on.
       extra: { session: { force_spinning_stop: "1" } },
     });
     this.loaded.set(program, { runtime, session });

@@ -2,7 +2,8 @@ import type { GraphProto } from "./onnx";
 
 /**
  * The graph without what its outputs do not need. The runtime would compute those nodes too.
- * A loop loses its unread outputs. `needed` gathers the names that are read, which for a loop's body include outer ones.
+ * A loop loses its unread outputs. `needed` gathers the names that are read, which for a loop's
+ * body include outer ones.
  */
 export function prune(graph: GraphProto, needed = new Set<string>()): GraphProto {
   for (const { name } of graph.outputs) needed.add(name);

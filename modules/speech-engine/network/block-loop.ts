@@ -51,8 +51,9 @@ export function convolveBlocks(
     [inside.reshape([tiling.blocks, -1, 1]), [null, 1]],
     [tiling.shares().reshape([tiling.blocks, TILE, 1, -1]), [TILE, 1, null]],
   ];
-  if (fused.residual)
+  if (fused.residual) {
     sequences.push([fused.residual.rows.reshape([tiling.blocks, TILE, -1]), [TILE, null]]);
+  }
 
   const [blocks, sums, squareSums] = graph.scan(
     [],
