@@ -3,7 +3,7 @@ import { TONE_BANDS } from "@shared/voices/fingerprint";
 import type { Random } from "../random";
 import { DECIBELS_PER_LOG } from "../signal/mel";
 import { drawBreath } from "../speaking/breath";
-import type { DecoderFeed } from "../speaking/utter";
+import type { DecoderFeed } from "../speaking/programs";
 import { clamp, concatenate, rowsOf, sum } from "../vectors";
 import type { Rehearsal } from "./rehearsal";
 import type { Speaker } from "./speaker";

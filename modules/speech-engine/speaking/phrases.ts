@@ -1,7 +1,7 @@
-import type { PortData, RunProgram } from "../graph/program";
+import type { RunProgram } from "../graph/program";
 import { STEP_SAMPLES } from "../network/source-module";
 import { sum } from "../vectors";
-import { DECODE, type DECODE_INPUTS } from "./programs";
+import { DECODE, type DecoderFeed } from "./programs";
 
 /** In frames of 25 ms. The decoder needs 20 MB for each second, and a run cannot be cancelled. */
 const LONGEST = 280;
@@ -29,16 +29,17 @@ export function findPhrases(
 /** The samples of a planned utterance, decoded a phrase at a time. */
 export async function decodePhrases(
   run: RunProgram,
-  feed: PortData<typeof DECODE_INPUTS>,
+  feed: DecoderFeed,
   heard: Float32Array,
 ): Promise<Float32Array> {
   const silenceShare = (start: number, end: number): number =>
     sum(feed.weights.subarray(start, end)) / sum(heard.subarray(start, end)) - 1;
+  const overall = silenceShare(0, heard.length);
   const whole = new Float32Array(feed.pitch.length * STEP_SAMPLES);
   for (const [first, last] of findPhrases(heard)) {
     const end = last + 1;
     // Silence counts for as much in each phrase's normalisation as it would in the whole.
-    const stretch = silenceShare(0, heard.length) / silenceShare(first, end);
+    const stretch = overall / silenceShare(first, end);
     const { samples } = await run(DECODE, {
       ...feed,
       alignment: feed.alignment.slice(first, end),

@@ -1,4 +1,4 @@
-import { defineProgram, type PortValues } from "../graph/program";
+import { defineProgram, type PortData, type PortValues } from "../graph/program";
 import type { Value } from "../graph/value";
 import { albert } from "../network/albert";
 import { decoder } from "../network/decoder";
@@ -37,6 +37,7 @@ export const DECODE_INPUTS = {
   timbre: "float32",
   breath: "int32",
 } as const;
+export type DecoderFeed = PortData<typeof DECODE_INPUTS>;
 
 /** The samples of a plan: [steps, 300]. */
 export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Promise<Value> {

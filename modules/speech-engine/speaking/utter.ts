@@ -1,11 +1,11 @@
-import type { PortData, RunProgram } from "../graph/program";
+import type { RunProgram } from "../graph/program";
 import type { Random } from "../random";
 import type { Voice } from "../voices/voice";
 import { drawBreath } from "./breath";
 import { level } from "./level";
 import { decodePhrases } from "./phrases";
 import { transposeTo } from "./pitch";
-import { PLAN, type DECODE_INPUTS } from "./programs";
+import { PLAN, type DecoderFeed } from "./programs";
 import { restorePauses, thinSilence, type Thinning } from "./silence";
 import { applyTone } from "./tone";
 
@@ -15,8 +15,6 @@ interface Take {
   delivery: Float32Array;
   random: Random;
 }
-
-export type DecoderFeed = PortData<typeof DECODE_INPUTS>;
 
 /** All that the decoder needs to say at most 510 tokens. */
 export async function planUtterance(
