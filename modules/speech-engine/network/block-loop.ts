@@ -41,10 +41,7 @@ export function convolveBlocks(
     .add(graph.range(-reach, tiling.blockLength.add(reach)));
   const nearest = tiling.nearest(steps);
   const inside = nearest.apply("Equal", [steps], {}, "bool").cast("float32");
-  const tileReads = graph
-    .range(0, (TILE + taps - 1) * dilation, dilation)
-    .reshape([-1, 1])
-    .add(tiling.tileStarts());
+  const evaluation = toomCookMatrix(graph, taps, "input").reshape([products, 1, -1, 1]);
 
   const sequences: Port[] = [
     [input.tiling.rowOf(nearest), [null]],
@@ -60,9 +57,11 @@ export function convolveBlocks(
     sequences,
     ([reads, mask, shares, residual]) => {
       const activated = fused.activation(input.rows.gather(reads)).mul(mask);
-      const tiles = activated.gather(tileReads).reshape([TILE + taps - 1, -1]);
-      const evaluated = toomCookMatrix(graph, taps, "input")
-        .matMul(tiles)
+      // With `dilation` steps to a line, a tile is a column of lines. A strided Conv multiplies the
+      // overlapping tiles by the matrix where they lie, and so saves a copy of them.
+      const evaluated = activated
+        .reshape([1, 1, -1, dilation * channels])
+        .apply("Conv", [evaluation], { strides: [TILE, 1] })
         .reshape([products, -1, channels]);
       const multiplied = multiply(evaluated).reshape([products, -1]);
       const convolved = toomCookMatrix(graph, taps, "output").matMul(multiplied);

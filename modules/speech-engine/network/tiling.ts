@@ -50,13 +50,6 @@ export class Tiling {
     return steps.clip(0, this.length.sub(1));
   }
 
-  /** The first step of each tile, from the start of its block: [tiles]. */
-  tileStarts(): Value {
-    const { graph } = this.length;
-    const groupStarts = graph.range(0, this.blockLength, TILE * this.dilation).reshape([-1, 1]);
-    return groupStarts.add(graph.range(0, this.dilation)).reshape([-1]);
-  }
-
   /** Each row's share in the moments, which is 0 for a spare row: [rows]. */
   shares(): Value {
     return sharesOf(this.timeline.weights)
