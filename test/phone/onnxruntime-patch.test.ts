@@ -25,6 +25,12 @@ describe("the installed onnxruntime-react-native", () => {
     expect(read("android/build.gradle")).not.toContain("VersionNumber");
   });
 
+  it("lets go of a run's outputs, each of which keeps its session's memory alive", () => {
+    expect(read("cpp/InferenceSessionHostObject.cpp")).toMatch(
+      /outputValues_\.clear\(\);\s+return Value\(rt, resultObject\)/,
+    );
+  });
+
   it("is aligned for 16 KB pages", () => {
     expect(read("android/CMakeLists.txt")).toContain("-Wl,-z,max-page-size=16384");
   });
