@@ -3,14 +3,18 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
-import { diskRuntime, type EngineHost } from "@modules/speech-engine";
+import { diskRuntime, type EngineHost, type OnnxRuntime } from "@modules/speech-engine";
 import { MODEL_PATH } from "@shared/model/manifest";
 
 import { createNodeFileStore } from "./file-store";
 import { ensureModel } from "./model-cache";
+import { startRuntimeThread } from "./runtime-thread";
 
 const ASSETS = path.join(__dirname, "../../assets/engine");
 const MAX_THREADS = 4;
+
+/** One for each lane, started on first use. */
+const runtimes: OnnxRuntime[] = [];
 
 /** The engine's host in Node. The model is downloaded to the user's cache on first use. */
 export function nodeEngineHost(
@@ -19,13 +23,12 @@ export function nodeEngineHost(
   return {
     threads,
     readAsset: async (name) => new Uint8Array(await readFile(path.join(ASSETS, `${name}.bin`))),
-    async loadRuntime() {
+    hasLanes: true,
+    // Work outside the lanes shares the first one's thread, and so the memory that it has freed.
+    async loadRuntime(lane = 0) {
+      const runtime = (runtimes[lane] ??= startRuntimeThread());
       const cache = (await ensureModel()).slice(0, -MODEL_PATH.length);
-      return diskRuntime(
-        await import("onnxruntime-node"),
-        createNodeFileStore(cache),
-        fileURLToPath,
-      );
+      return diskRuntime(runtime, createNodeFileStore(cache), fileURLToPath);
     },
   };
 }

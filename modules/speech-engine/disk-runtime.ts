@@ -1,12 +1,14 @@
-import type { InferenceSessionFactory, TensorConstructor } from "onnxruntime-common";
+import type { InferenceSession, TensorConstructor } from "onnxruntime-common";
 
 import { MODEL_FOLDER } from "@shared/model/manifest";
 import type { FileStore } from "@shared/storage/file-store";
 
-import type { Runtime } from "./host";
+import type { Runtime, Session } from "./host";
 
-interface OnnxRuntime {
-  InferenceSession: InferenceSessionFactory;
+export interface OnnxRuntime {
+  InferenceSession: {
+    create(path: string, options: InferenceSession.SessionOptions): Promise<Session>;
+  };
   Tensor: TensorConstructor;
 }
 

@@ -1,9 +1,10 @@
 import { UserError } from "@shared/errors";
+import { JobGate } from "@shared/speech/job-gate";
 import type { Synth, VoiceSource } from "@shared/speech/synth";
 import { decodeFingerprint } from "@shared/voices/fingerprint";
 
 import { cloneVoice } from "./cloning/clone";
-import type { RunProgram } from "./graph/program";
+import { LANES, type RunProgram } from "./graph/program";
 import type { EngineHost } from "./host";
 import { createReader } from "./reading";
 import { remembering } from "./reading/remember";
@@ -18,29 +19,18 @@ import { readVoicePack, type VoicePack } from "./voices/voice-pack";
 /** Kokoro-82M behind the app's `Synth`. Nothing is loaded until the first job. */
 export function createEngine(host: EngineHost): Synth {
   const sessions = new Sessions(host);
+  const lanes = LANES.map((lane) => new Sessions(host, lane));
+  const hasLanes = host.hasLanes === true && host.threads % LANES.length === 0;
+  const gate = new JobGate();
   const reader = remembering(createReader(host.readAsset));
   let pack: VoicePack | undefined;
   let atlas: SoundAtlas | undefined;
-  let job = { cancelled: false };
-  let suspended = false;
-  let suspendedMs = 0;
-  let wake = (): void => undefined;
 
   /** Starts a job, and gives the function through which it runs programs and can be stopped. */
   function beginJob(): RunProgram {
-    const own = (job = { cancelled: false });
-    const checkpoint = async (): Promise<void> => {
-      const start = performance.now();
-      while (suspended && !own.cancelled) await new Promise<void>((resolve) => (wake = resolve));
-      suspendedMs += performance.now() - start;
-      if (own.cancelled) throw new Error("The job was cancelled");
-    };
-    return async (program, inputs) => {
-      // Asked again after the wait, since a suspension may begin in the very turn that it ends.
-      do await checkpoint();
-      while (suspended);
-      return sessions.run(program, inputs);
-    };
+    const step = gate.begin();
+    return (program, inputs, lane) =>
+      step(() => (lane === undefined ? sessions : lanes[lane]).run(program, inputs));
   }
 
   const loadPack = async (): Promise<VoicePack> =>
@@ -56,12 +46,17 @@ export function createEngine(host: EngineHost): Synth {
     return clonedVoice(await loadPack(), (await loadAtlas()).mixture, fingerprint);
   }
 
-  const release = (): Promise<void> => sessions.release();
-  const workingTime = (): number => performance.now() - sessions.loadingMs - suspendedMs;
+  async function release(): Promise<void> {
+    await Promise.all([sessions, ...lanes].map((open) => open.release()));
+  }
+
+  // Loading the lanes counts as work, since every job that uses them does it.
+  const workingTime = (): number => performance.now() - sessions.loadingMs - gate.heldMs;
 
   return {
     async synthesize(chunks, source, seed, onProgress) {
-      const workshop = { run: beginJob(), reader, pack: await loadPack() };
+      const run = beginJob();
+      const workshop = { run, reader, release, pack: await loadPack(), hasLanes };
       const voice = await voiceOf(source);
       const start = workingTime();
       const speech = await speak(workshop, chunks, voice, seed, onProgress);
@@ -78,18 +73,12 @@ export function createEngine(host: EngineHost): Synth {
         await release();
       }
     },
-    cancel() {
-      job.cancelled = true;
-      wake();
-    },
+    cancel: () => gate.cancel(),
     release,
     suspend() {
-      suspended = true;
+      gate.suspend();
       return release();
     },
-    resume() {
-      suspended = false;
-      wake();
-    },
+    resume: () => gate.resume(),
   };
 }

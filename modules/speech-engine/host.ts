@@ -1,6 +1,7 @@
-import type { InferenceSession, TensorConstructor } from "onnxruntime-common";
+import type { InferenceSession, Tensor, TensorConstructor } from "onnxruntime-common";
 
 import type { EngineAssetName } from "./assets";
+import type { Lane } from "./graph/program";
 
 export type AssetReader = (name: EngineAssetName) => Promise<Uint8Array>;
 
@@ -8,9 +9,16 @@ export type AssetReader = (name: EngineAssetName) => Promise<Uint8Array>;
 export interface EngineHost {
   readAsset: AssetReader;
   /** Called on first use only, since importing the phone's runtime installs it. */
-  loadRuntime(): Promise<Runtime>;
+  loadRuntime(lane?: Lane): Promise<Runtime>;
+  /** Whether sessions load quickly, and those of different lanes run at the same time. */
+  hasLanes?: boolean;
   /** Fixed for a device: another count may round sums differently, and so change the bytes. */
   threads: number;
+}
+
+export interface Session {
+  run(feeds: Record<string, Tensor>): Promise<Record<string, Pick<Tensor, "data">>>;
+  release(): Promise<void>;
 }
 
 export interface Runtime {
@@ -23,7 +31,7 @@ export interface Runtime {
     name: string,
     graph: Uint8Array,
     options: InferenceSession.SessionOptions,
-  ): Promise<InferenceSession>;
+  ): Promise<Session>;
 }
 
 export const WEIGHTS_FILE = "kokoro-82m-v1.0.onnx";

@@ -1,26 +1,35 @@
-import type { InferenceSession } from "onnxruntime-common";
-
 import { createMutex } from "@shared/mutex";
 
-import { encodeProgram, type PortData, type Ports, type Program } from "./graph/program";
-import type { EngineHost, Runtime } from "./host";
+import {
+  encodeProgram,
+  LANES,
+  type Lane,
+  type PortData,
+  type Ports,
+  type Program,
+} from "./graph/program";
+import type { EngineHost, Runtime, Session } from "./host";
 import { pause } from "./pause";
 
 interface OpenProgram {
   runtime: Runtime;
-  session: InferenceSession;
+  session: Session;
 }
+
+/** Kept through a release: they are small, and building one takes time. */
+const graphs = new WeakMap<Program, Promise<Uint8Array>>();
 
 /** The programs that are loaded. Loads, runs and releases take turns, in the order asked. */
 export class Sessions {
-  /** Time spent loading so far, which is no part of a job's measured time. */
+  /** Time spent loading so far. */
   loadingMs = 0;
   private readonly loaded = new Map<Program, OpenProgram>();
-  /** Kept through a release: they are small, and building one takes time. */
-  private readonly graphs = new Map<Program, Uint8Array>();
   private readonly inTurn = createMutex();
 
-  constructor(private readonly host: EngineHost) {}
+  constructor(
+    private readonly host: EngineHost,
+    private readonly lane?: Lane,
+  ) {}
 
   run<In extends Ports, Out extends Ports>(
     program: Program<In, Out>,
@@ -48,12 +57,16 @@ export class Sessions {
 
   private async load(program: Program): Promise<OpenProgram> {
     const start = performance.now();
-    const runtime = await this.host.loadRuntime();
+    const { host, lane } = this;
+    const runtime = await host.loadRuntime(lane);
     await pause();
-    const graph = this.graphs.get(program) ?? (await encodeProgram(program));
-    this.graphs.set(program, graph);
-    const session = await runtime.openSession(program.name, graph, {
-      intraOpNumThreads: program.light ? 1 : this.host.threads,
+    const graph = graphs.get(program) ?? encodeProgram(program);
+    graphs.set(program, graph);
+    // Lanes load at the same time, so one must not write the file that the other reads.
+    const name = lane === undefined ? program.name : `${program.name}-${lane}`;
+    const threads = lane === undefined ? host.threads : host.threads / LANES.length;
+    const session = await runtime.openSession(name, await graph, {
+      intraOpNumThreads: program.light ? 1 : threads,
       // The optimiser finds nothing in the decoder, and looking nearly doubles the time to load it.
       graphOptimizationLevel: program.heavy ? "disabled" : "all",
       // Shapes differ from run to run, so a planned layout would only hold memory.

@@ -23,13 +23,12 @@ export function scratchSessions() {
 }
 
 /** The real engine, with a record of what it loads and runs. `tamper` may change a run's outputs. */
-export function watchedEngine(tamper = (_name, _outputs) => {}) {
-  const host = testHost();
-  const seen = { runs: [], open: 0 };
+export function watchedEngine(tamper = (_name, _outputs) => {}, host = testHost()) {
+  const seen = { runs: [], open: 0, running: 0 };
   const engine = createEngine({
     ...host,
-    async loadRuntime() {
-      const runtime = await host.loadRuntime();
+    async loadRuntime(lane) {
+      const runtime = await host.loadRuntime(lane);
       return {
         ...runtime,
         async openSession(name, ...rest) {
@@ -38,7 +37,8 @@ export function watchedEngine(tamper = (_name, _outputs) => {}) {
           return {
             async run(feeds) {
               seen.runs.push(name);
-              const outputs = await session.run(feeds);
+              seen.running++;
+              const outputs = await session.run(feeds).finally(() => seen.running--);
               tamper(name, outputs);
               return outputs;
             },

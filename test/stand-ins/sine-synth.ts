@@ -1,3 +1,4 @@
+import { JobGate } from "@shared/speech/job-gate";
 import { SAMPLE_RATE } from "@shared/speech/synth";
 import type { ChunkTiming, Synth, TextChunk, VoiceSource } from "@shared/speech/synth";
 import { encodeFingerprint, SOUND_CLASSES, TONE_BANDS } from "@shared/voices/fingerprint";
@@ -6,6 +7,8 @@ const MS_PER_CHARACTER = 60;
 const SHORTEST_CHUNK_MS = 500;
 /** Each takes as long as a chunk. There is a draft from the second on. */
 const CLONE_STEPS = 5;
+
+type RunStep = () => Promise<void>;
 
 interface SineSynth extends Synth {
   /** Chunks and steps of cloning made so far, over all jobs: the proof that a cancelled job does no more work. */
@@ -58,9 +61,7 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
   let chunksMade = 0;
   let loaded = false;
   let busy = false;
-  let cancelled = false;
-  let suspended = false;
-  let wake = (): void => {};
+  const gate = new JobGate();
   let runInFlight: Promise<unknown> = Promise.resolve();
 
   async function release(): Promise<void> {
@@ -68,21 +69,18 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
     loaded = false;
   }
 
-  async function runStep(): Promise<void> {
-    while (suspended && !cancelled) await new Promise<void>((resolve) => (wake = resolve));
-    if (cancelled) throw new Error("Cancelled");
-    loaded = true;
-    await (runInFlight = new Promise((resolve) => setTimeout(resolve, chunkDelayMs)));
-    if (cancelled) throw new Error("Cancelled");
-    chunksMade++;
-  }
-
-  async function runJob<Result>(job: () => Promise<Result>): Promise<Result> {
+  async function runJob<Result>(job: (runStep: RunStep) => Promise<Result>): Promise<Result> {
     if (busy) throw new Error("The engine does one job at a time.");
     busy = true;
-    cancelled = false;
+    const step = gate.begin();
     try {
-      return await job();
+      return await job(async () => {
+        await step(() => {
+          loaded = true;
+          return (runInFlight = new Promise((resolve) => setTimeout(resolve, chunkDelayMs)));
+        });
+        await step(async () => chunksMade++);
+      });
     } finally {
       busy = false;
     }
@@ -97,7 +95,7 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
     },
 
     synthesize: (chunks, voice, seed, onProgress) =>
-      runJob(async () => {
+      runJob(async (runStep) => {
         const parts: Float32Array[] = [];
         for (const chunk of chunks) {
           await runStep();
@@ -117,7 +115,7 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
       }),
 
     clone: ({ samples }, _passage, onProgress) =>
-      runJob(async () => {
+      runJob(async (runStep) => {
         const heard = hash(new Int32Array(samples.buffer, samples.byteOffset, samples.length));
         for (let step = 1; step <= CLONE_STEPS; step++) {
           await runStep();
@@ -127,18 +125,12 @@ export function createSineSynth({ chunkDelayMs = 0 } = {}): SineSynth {
         return sineFingerprint(heard);
       }).finally(() => samples.fill(0)),
 
-    cancel() {
-      cancelled = true;
-      wake();
-    },
+    cancel: () => gate.cancel(),
     release,
     suspend() {
-      suspended = true;
+      gate.suspend();
       return release();
     },
-    resume() {
-      suspended = false;
-      wake();
-    },
+    resume: () => gate.resume(),
   };
 }

@@ -29,6 +29,8 @@ export async function loadPhonePlatform(): Promise<Platform> {
     synth: createEngine({
       readAsset: readEngineAsset,
       loadRuntime: () => loadRuntime(phoneFiles),
+      // The binding starts a thread for each load and each run.
+      hasLanes: true,
       threads: ENGINE_THREADS,
     }),
     audioEncoder: createM4aEncoder(nativeAacEncoder),

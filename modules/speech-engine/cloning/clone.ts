@@ -6,7 +6,7 @@ import {
   encodeFingerprint,
 } from "@shared/voices/fingerprint";
 
-import type { Workshop } from "../speaking/speak";
+import type { Workshop } from "../speaking/workshop";
 import { untonedVoice, type Untoned } from "../voices/cloned-voice";
 import type { SoundAtlas } from "../voices/sound-atlas";
 import { align } from "./align";
@@ -19,8 +19,6 @@ import { plainToneTable, toneTable } from "./tone-table";
 
 interface CloningWorkshop extends Workshop {
   atlas: SoundAtlas;
-  /** Frees the programs that are loaded, so that the fit and synthesis are never in memory at once. */
-  release(): Promise<void>;
 }
 
 /** For progress: a reading before the fit and one after it, and what one costs. */

@@ -17,16 +17,22 @@ export interface Program<In extends Ports = Ports, Out extends Ports = Ports> {
   name: string;
   /** Too little work to share among threads. */
   light?: boolean;
-  /** It holds the decoder, and so thousands of nodes. */
+  /** It holds the decoder or a part of it, in which the runtime finds nothing to optimise. */
   heavy?: boolean;
   inputs: In;
   outputs: Out;
   build(inputs: PortValues<In>, graph: Graph): PortValues<Out> | Promise<PortValues<Out>>;
 }
 
+/** Each has half of the threads, and its own copy of a program. They run at the same time. */
+export const LANES = [0, 1] as const;
+export type Lane = (typeof LANES)[number];
+
+/** Without a lane, the program has all of the threads. */
 export type RunProgram = <In extends Ports, Out extends Ports>(
   program: Program<In, Out>,
   inputs: PortData<In>,
+  lane?: Lane,
 ) => Promise<PortData<Out>>;
 
 export function defineProgram<const In extends Ports, const Out extends Ports>(

@@ -1,6 +1,6 @@
 import type { RunProgram } from "../graph/program";
 import { STEP_SAMPLES } from "../network/source-module";
-import { sum } from "../vectors";
+import { concatenate, sum } from "../vectors";
 import { DECODE, type DecoderFeed } from "./programs";
 
 /** In frames of 25 ms. The decoder needs 20 MB for each second, and a run cannot be cancelled. */
@@ -26,21 +26,16 @@ export function findPhrases(
   return [...findPhrases(heard, first, cut), ...findPhrases(heard, cut, last)];
 }
 
-/** The samples of a planned utterance, decoded a phrase at a time. */
-export async function decodePhrases(
-  run: RunProgram,
-  feed: DecoderFeed,
-  heard: Float32Array,
-): Promise<Float32Array> {
+/** What the decoder is given for each phrase of a planned utterance. */
+export function cutIntoPhrases(feed: DecoderFeed, heard: Float32Array): DecoderFeed[] {
   const silenceShare = (start: number, end: number): number =>
     sum(feed.weights.subarray(start, end)) / sum(heard.subarray(start, end)) - 1;
   const overall = silenceShare(0, heard.length);
-  const whole = new Float32Array(feed.pitch.length * STEP_SAMPLES);
-  for (const [first, last] of findPhrases(heard)) {
+  return findPhrases(heard).map(([first, last]) => {
     const end = last + 1;
     // Silence counts for as much in each phrase's normalisation as it would in the whole.
     const stretch = overall / silenceShare(first, end);
-    const { samples } = await run(DECODE, {
+    return {
       ...feed,
       alignment: feed.alignment.slice(first, end),
       weights: feed.weights
@@ -49,8 +44,28 @@ export async function decodePhrases(
       pitch: feed.pitch.slice(2 * first, 2 * end),
       energy: feed.energy.slice(2 * first, 2 * end),
       breath: feed.breath.slice(2 * first, 2 * end),
-    });
-    whole.set(samples, 2 * first * STEP_SAMPLES);
+    };
+  });
+}
+
+/** The samples of an utterance from those of its phrases. A shared frame comes from the later. */
+export function joinPhrases(phrases: Float32Array[]): Float32Array {
+  return concatenate(
+    phrases.map((samples, i) =>
+      i < phrases.length - 1 ? samples.subarray(0, -2 * STEP_SAMPLES) : samples,
+    ),
+  );
+}
+
+/** The samples of a planned utterance, decoded a phrase at a time. */
+export async function decodePhrases(
+  run: RunProgram,
+  feed: DecoderFeed,
+  heard: Float32Array,
+): Promise<Float32Array> {
+  const decoded = [];
+  for (const phrase of cutIntoPhrases(feed, heard)) {
+    decoded.push((await run(DECODE, phrase)).samples);
   }
-  return whole;
+  return joinPhrases(decoded);
 }

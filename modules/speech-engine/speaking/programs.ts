@@ -1,7 +1,7 @@
 import { defineProgram, type PortData, type PortValues } from "../graph/program";
 import type { Value } from "../graph/value";
 import { albert } from "../network/albert";
-import { decoder } from "../network/decoder";
+import { decoder, decoderBack, decoderFront, type DecoderInputs } from "../network/decoder";
 import { linear } from "../network/layers";
 import { prosodyPredictor } from "../network/prosody-predictor";
 import { sourceModule } from "../network/source-module";
@@ -39,18 +39,25 @@ export const DECODE_INPUTS = {
 } as const;
 export type DecoderFeed = PortData<typeof DECODE_INPUTS>;
 
-/** The samples of a plan: [steps, 300]. */
-export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Promise<Value> {
+function forDecoder(inputs: PortValues<typeof DECODE_INPUTS>): [Module, DecoderInputs] {
   const { features, alignment, pitch, energy, weights, timbre, breath } = inputs;
   const module = new Module(pitch.graph, "decoder");
-  return decoder(module, {
-    features: features.reshape([-1, FEATURES]).gather(alignment),
-    pitch,
-    energy,
-    source: stft(sourceModule(module.at("generator.m_source"), pitch, breathNoise(breath))),
-    timbre: timbreStyling(timbre),
-    weights,
-  });
+  return [
+    module,
+    {
+      features: features.reshape([-1, FEATURES]).gather(alignment),
+      pitch,
+      energy,
+      source: stft(sourceModule(module.at("generator.m_source"), pitch, breathNoise(breath))),
+      timbre: timbreStyling(timbre),
+      weights,
+    },
+  ];
+}
+
+/** The samples of a plan: [steps, 300]. */
+export function decode(inputs: PortValues<typeof DECODE_INPUTS>): Promise<Value> {
+  return decoder(...forDecoder(inputs));
 }
 
 export const DECODE = defineProgram({
@@ -59,4 +66,23 @@ export const DECODE = defineProgram({
   inputs: DECODE_INPUTS,
   outputs: { samples: "float32" },
   build: async (inputs) => ({ samples: await decode(inputs) }),
+});
+
+/** `DECODE` in two steps, so that the second can be loaded twice without the first's weights. */
+export const DECODE_FRONT = defineProgram({
+  name: "decode-front",
+  heavy: true,
+  inputs: DECODE_INPUTS,
+  outputs: { front: "float32" },
+  build: (inputs) => ({ front: decoderFront(...forDecoder(inputs)) }),
+});
+
+export const DECODE_BACK = defineProgram({
+  name: "decode-back",
+  heavy: true,
+  inputs: { ...DECODE_INPUTS, front: "float32" },
+  outputs: { samples: "float32" },
+  build: async ({ front, ...inputs }) => ({
+    samples: await decoderBack(...forDecoder(inputs), front.reshape([-1, FEATURES])),
+  }),
 });

@@ -1,69 +1,42 @@
-import {
-  SAMPLE_RATE,
-  samplesToMs,
-  type ChunkBreak,
-  type ChunkTiming,
-  type ProgressListener,
-  type Speech,
-  type TextChunk,
-} from "@shared/speech/synth";
+import type { ProgressListener, Speech, TextChunk } from "@shared/speech/synth";
 
-import type { RunProgram } from "../graph/program";
+import { pause } from "../pause";
 import { createRandom } from "../random";
-import type { Reader } from "../reading";
 import type { Voice } from "../voices/voice";
-import type { VoicePack } from "../voices/voice-pack";
 import { drawDelivery } from "./delivery";
-import { utter } from "./utter";
+import { joinChunks } from "./join";
+import { sayInLanes, WORTH_LANES } from "./side-by-side";
+import { utter, type Say } from "./utter";
+import type { Workshop } from "./workshop";
 
-export interface Workshop {
-  run: RunProgram;
-  reader: Reader;
-  pack: VoicePack;
-}
-
-/** In milliseconds, on top of the 150 or so in which one utterance dies away and the next starts. */
-const PAUSES: Record<ChunkBreak, number> = { word: 0, clause: 120, sentence: 320, paragraph: 650 };
-
-/** Quiet at both ends, so that a player that starts late or stops early cuts no sound. */
-const LEAD_MS = 75;
-const TAIL_MS = 200;
-
-/** Says the chunks one after another, in one delivery, and joins them with pauses. */
+/** Says the chunks in one delivery, and joins them with pauses. */
 export async function speak(
-  { run, reader, pack }: Workshop,
+  workshop: Workshop & { hasLanes: boolean },
   chunks: TextChunk[],
   voice: Voice,
   seed: number,
   onProgress: ProgressListener,
 ): Promise<Omit<Speech, "synthMs">> {
   const random = createRandom(seed);
-  const take = { voice, random, delivery: drawDelivery(pack, random) };
-  const placed: { at: number; samples: Float32Array }[] = [];
-  const timings: ChunkTiming[] = [];
-  let end = 0;
-  let pauseMs = LEAD_MS;
-
+  const take = { voice, random, delivery: drawDelivery(workshop.pack, random) };
   onProgress(0, chunks.length);
-  for (const chunk of chunks) {
-    const startMs = samplesToMs(end) + pauseMs;
-    for (const tokens of (await reader.read(chunk.text, voice.accent)).pieces) {
-      const samples = await utter(run, tokens, take);
-      const at = end + toSamples(pauseMs);
-      placed.push({ at, samples });
-      end = at + samples.length;
-      pauseMs = PAUSES.word;
-    }
-    pauseMs = PAUSES[chunk.breakAfter];
-    timings.push({ startMs, endMs: Math.max(startMs, samplesToMs(end)) });
-    onProgress(timings.length, chunks.length);
+
+  const script: number[][][] = [];
+  for (const { text } of chunks) {
+    await pause();
+    script.push((await workshop.reader.read(text, voice.accent)).pieces);
   }
-
-  const joined = new Float32Array(end + toSamples(TAIL_MS));
-  for (const { at, samples } of placed) joined.set(samples, at);
-  return { samples: joined, timings };
+  const say = workshop.hasLanes && script.flat(2).length >= WORTH_LANES ? sayInLanes : sayInTurn;
+  const said = await say(workshop, script, take, (done) => onProgress(done, chunks.length));
+  return joinChunks(chunks, said);
 }
 
-function toSamples(ms: number): number {
-  return (ms * SAMPLE_RATE) / 1000;
-}
+const sayInTurn: Say = async ({ run }, script, take, onDone) => {
+  const said: Float32Array[][] = [];
+  for (const pieces of script) {
+    const utterances = [];
+    for (const tokens of pieces) utterances.push(await utter(run, tokens, take));
+    onDone(said.push(utterances));
+  }
+  return said;
+};

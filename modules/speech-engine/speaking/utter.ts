@@ -8,13 +8,25 @@ import { transposeTo } from "./pitch";
 import { PLAN, type DecoderFeed } from "./programs";
 import { restorePauses, thinSilence, type Thinning } from "./silence";
 import { applyTone } from "./tone";
+import type { Workshop } from "./workshop";
 
-interface Take {
+export interface Take {
   voice: Voice;
   /** From `drawDelivery`. */
   delivery: Float32Array;
   random: Random;
 }
+
+/**
+ * From the tokens of each chunk's utterances to their finished samples. `onDone` is told how many
+ * chunks are done.
+ */
+export type Say = (
+  workshop: Workshop,
+  script: number[][][],
+  take: Take,
+  onDone: (chunks: number) => void,
+) => Promise<Float32Array[][]>;
 
 /** All that the decoder needs to say at most 510 tokens. */
 export async function planUtterance(
@@ -44,10 +56,19 @@ export async function planUtterance(
   return { feed, thinning };
 }
 
-/** One pass through the model, to finished samples that start and end at 0. */
+/** From decoded samples to finished ones, which start and end at 0. */
+export async function finishUtterance(
+  run: RunProgram,
+  decoded: Float32Array,
+  thinning: Thinning,
+  { tone }: Voice,
+): Promise<Float32Array> {
+  const toned = tone ? await applyTone(run, decoded, tone) : decoded;
+  return restorePauses(await level(run, toned, thinning.heard), thinning);
+}
+
+/** One pass through the model, from tokens to finished samples. */
 export async function utter(run: RunProgram, tokens: number[], take: Take): Promise<Float32Array> {
   const { feed, thinning } = await planUtterance(run, tokens, take);
-  const samples = await decodePhrases(run, feed, thinning.heard);
-  const toned = take.voice.tone ? await applyTone(run, samples, take.voice.tone) : samples;
-  return restorePauses(await level(run, toned, thinning.heard), thinning);
+  return finishUtterance(run, await decodePhrases(run, feed, thinning.heard), thinning, take.voice);
 }
