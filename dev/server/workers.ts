@@ -12,7 +12,8 @@ export async function bundleWorker(name: string): Promise<string> {
     entryPoints: [join(DEV_FOLDER, "workers", `${name}.ts`)],
     bundle: true,
     format: "esm",
-    loader: { ".bin": "binary" },
+    // The browser decodes these itself. The "binary" loader's script takes seconds.
+    loader: { ".bin": "dataurl" },
     // Takes the build of onnxruntime-web that is told where its WebAssembly is.
     conditions: ["onnxruntime-web-use-extern-wasm"],
     write: false,

@@ -1,6 +1,11 @@
 import * as ort from "onnxruntime-web/wasm";
 
-import { createEngine, type Runtime, WEIGHTS_FILE } from "@modules/speech-engine";
+import {
+  createEngine,
+  type EngineAssetName,
+  type Runtime,
+  WEIGHTS_FILE,
+} from "@modules/speech-engine";
 import { MODEL_PATH } from "@shared/model/manifest";
 import { yieldThread } from "@shared/waiting";
 
@@ -15,6 +20,11 @@ async function fetchRuntimeFile(extension: string): Promise<Blob> {
   const response = await fetch(`${ROUTES.runtime}/ort-wasm-simd-threaded.${extension}`);
   if (!response.ok) throw new Error(`${response.url} answered ${response.status}`);
   return response.blob();
+}
+
+async function readAsset(name: EngineAssetName): Promise<Uint8Array> {
+  const { default: dataUrl } = await import(`../../assets/engine/${name}.bin`);
+  return new Uint8Array(await (await fetch(dataUrl)).arrayBuffer());
 }
 
 /** A run blocks this thread. Without a turn between runs, Cancel would wait for the whole job. */
@@ -47,7 +57,7 @@ ort.env.wasm.numThreads = threads;
 
 offer(
   createEngine({
-    readAsset: async (name) => (await import(`../../assets/engine/${name}.bin`)).default,
+    readAsset,
     loadRuntime: async () => runtime,
     threads,
   }),
