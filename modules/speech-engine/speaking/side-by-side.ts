@@ -40,7 +40,7 @@ export const sayInLanes: Say = async ({ run, release }, script, take, onDone) =>
   const feeds = await eachInTurn(
     SHARES.front,
     utterances.flatMap(({ phrases }) => phrases),
-    async (phrase) => ({ ...phrase, ...(await run(DECODE_FRONT, phrase)) }),
+    async ({ feed }) => ({ ...feed, ...(await run(DECODE_FRONT, feed)) }),
   ).finally(release);
 
   const onPhrase = (share: number): void => advance(SHARES.back * share);
@@ -48,7 +48,7 @@ export const sayInLanes: Say = async ({ run, release }, script, take, onDone) =>
 
   const finished: Float32Array[] = [];
   for (const { phrases, thinning } of utterances) {
-    const samples = joinPhrases(decoded.splice(0, phrases.length));
+    const samples = joinPhrases(phrases, decoded.splice(0, phrases.length));
     finished.push(await finishUtterance(run, samples, thinning, take.voice));
   }
   onDone(script.length);

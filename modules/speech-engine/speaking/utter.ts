@@ -10,7 +10,7 @@ import { restorePauses, thinSilence, type Thinning } from "./silence";
 import { applyTone } from "./tone";
 import type { Workshop } from "./workshop";
 
-export interface Take {
+interface Take {
   voice: Voice;
   /** From `drawDelivery`. */
   delivery: Float32Array;
