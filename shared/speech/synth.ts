@@ -51,7 +51,7 @@ export interface CloneProgress {
 
 /** The speech engine. It loads on first use and does one job at a time. */
 export interface Synth {
-  /** Equal chunks, voice and seed give equal samples. Progress counts chunks. */
+  /** Equal chunks, voice and seed give equal samples. Progress counts chunks' worth of work. */
   synthesize(
     chunks: TextChunk[],
     voice: VoiceSource,
