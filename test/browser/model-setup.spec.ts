@@ -47,6 +47,7 @@ test("acceptance 2: corrupt model", async ({ newApp, modelServer, page }) => {
   expect(await newApp.files()).toEqual({});
 
   modelServer.setFaults({});
+  await newApp.outlastDoubleTap();
   await newApp.button("Retry").click();
   await expectWholeModel(newApp, modelServer);
   expect(rangesAskedOf(modelServer)).toEqual([null, null]);

@@ -110,6 +110,7 @@ test("Cancel, a codec error and a full disk leave the M4A and no video", async (
       throw new DOMException("The codec broke", "EncodingError");
     };
   });
+  await readyApp.outlastDoubleTap();
   await make.click();
   await expect(error).toHaveText("The video could not be made (The codec broke)");
   expect(await videoFiles(readyApp)).toEqual([]);
@@ -118,6 +119,7 @@ test("Cancel, a codec error and a full disk leave the M4A and no video", async (
     FileSystemWritableFileStream.prototype.write = () =>
       Promise.reject(new DOMException("No room", "QuotaExceededError"));
   });
+  await readyApp.outlastDoubleTap();
   await make.click();
   await expect(error).toHaveText("Not enough storage. Free some space and try again.");
   expect(await videoFiles(readyApp)).toEqual([]);

@@ -17,6 +17,11 @@ export class App {
     return this.page.getByRole("button", { name, exact: true });
   }
 
+  /** Before a tap on what has taken the last one's place, which would else be half of a double tap. */
+  async outlastDoubleTap() {
+    await this.page.waitForTimeout(300);
+  }
+
   async startDownload() {
     await this.button(/^Download/).click();
   }

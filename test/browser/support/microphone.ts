@@ -92,8 +92,7 @@ export async function openEnrollment(app: App) {
 export async function consent(app: App) {
   await app.page.getByTestId("consent").click();
   await app.button("Continue").click();
-  // Record takes the place of Continue, and a tap on it any sooner would be half of a double tap.
-  await app.page.waitForTimeout(300);
+  await app.outlastDoubleTap();
 }
 
 /** From any tab, as far as the live meter. */
