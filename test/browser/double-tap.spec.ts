@@ -84,7 +84,7 @@ test("Add voice, Continue, Record, Save and Save voice make one take and one voi
   await tapTwice(readyApp, "Add voice");
   await page.getByTestId("consent").click();
   await doubleTap(readyApp.button("Continue"), readyApp.button("Record"));
-  await page.waitForTimeout(300);
+  await readyApp.outlastDoubleTap();
   await expect(readyApp.button("Record")).toBeEnabled();
   await tapTwice(readyApp, "Record");
   await expect(readyApp.button("Stop")).toBeVisible();

@@ -40,7 +40,7 @@ test("a damaged library is repaired, and is kept until it is deleted in Settings
   await expect(page.getByTestId("repair-screen")).toContainText(
     /1 voice of your own and [34] hist/,
   );
-  await page.waitForTimeout(300);
+  await readyApp.outlastDoubleTap();
   await readyApp.button("Continue").click();
   await page.getByTestId("tab-history").click();
   await expect(page.getByTestId("history-text").first()).toHaveText("The last.");

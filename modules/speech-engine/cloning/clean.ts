@@ -2,7 +2,7 @@ import { SAMPLE_RATE, type Recording } from "@shared/speech/synth";
 
 import { defineProgram, type RunProgram } from "../graph/program";
 import type { Value } from "../graph/value";
-import { STEP_SAMPLES } from "../network/source-module";
+import { FRAME_SAMPLES, STEP_SAMPLES } from "../network/source-module";
 import { speechRms } from "../signal/loudness";
 import { melPower } from "../signal/mel";
 import { speechPower } from "../signal/sound-classes";
@@ -31,8 +31,8 @@ const CLEAN = defineProgram({
   build({ recording, blockSize }, graph) {
     const centred = recording.sub(recording.reduce("ReduceMean", 0));
     const resampled = resample(centred, blockSize.cast("int64").reshape([]));
-    const frames = resampled.size(0).div(2 * STEP_SAMPLES);
-    const steps = resampled.slice(0, 0, frames.mul(2 * STEP_SAMPLES)).reshape([-1, STEP_SAMPLES]);
+    const frames = resampled.size(0).div(FRAME_SAMPLES);
+    const steps = resampled.slice(0, 0, frames.mul(FRAME_SAMPLES)).reshape([-1, STEP_SAMPLES]);
 
     const spectrum = spectrumOf(steps);
     const power = powerOf(spectrum);

@@ -6,6 +6,9 @@ import type { Module } from "./weights";
 /** Samples for each value of the pitch curve: 12.5 ms. */
 export const STEP_SAMPLES = 300;
 
+/** Samples for each frame of a plan: 25 ms. */
+export const FRAME_SAMPLES = 2 * STEP_SAMPLES;
+
 /** In hertz. A lower pitch means that there is no voice. */
 const VOICED_ABOVE = 10;
 

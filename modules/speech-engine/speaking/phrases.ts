@@ -1,5 +1,5 @@
 import type { RunProgram } from "../graph/program";
-import { STEP_SAMPLES } from "../network/source-module";
+import { FRAME_SAMPLES } from "../network/source-module";
 import { sum } from "../vectors";
 import { DECODE, type DecoderFeed } from "./programs";
 
@@ -19,9 +19,7 @@ const QUIET_REACH = 4;
 /** The decoder dies away toward its ends, so it is given this many frames past a cut that is heard. */
 const CONTEXT = 3;
 
-const FRAME_SAMPLES = 2 * STEP_SAMPLES;
-
-export interface Phrase {
+interface Phrase {
   feed: DecoderFeed;
   /** The utterance's frames that the phrase is heard in, and the one that `feed` starts with. */
   first: number;
